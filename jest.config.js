@@ -1,0 +1,46 @@
+const ESM_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'color',
+  'd3-array',
+  'gifted-charts-core',
+  'immer',
+  'internmap',
+  'react-redux',
+  'uuid',
+];
+
+const transformIgnorePatterns = [
+  `node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      // Modules without React run in plain Node, which starts much faster.
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.js'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      testMatch: ['<rootDir>/test/**/*.test.jsx'],
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        './test/support/setupApp.js',
+      ],
+      transform: {
+        '\\.jsx?$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      transformIgnorePatterns,
+    },
+  ],
+};
