@@ -1,0 +1,17 @@
+const NO_RESPONSE_KINDS = ['timeout', 'unreachable', 'tls'];
+const CREDENTIAL_KINDS = [
+  'unauthorized',
+  'proxyRejected',
+  'credentialsMissing',
+];
+
+export const isNoResponseError = error =>
+  NO_RESPONSE_KINDS.includes(error?.kind);
+
+export const isCredentialError = error =>
+  CREDENTIAL_KINDS.includes(error?.kind);
+
+export const isCancellation = error => error?.kind === 'cancelled';
+
+/** The server was reached and reported that its own query failed. */
+export const isQueryError = error => error?.kind === 'serverError';
