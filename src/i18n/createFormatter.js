@@ -1,0 +1,115 @@
+import memoize from '../utils/memoize';
+import createDateFormatter from './dateFormatter';
+import buildQuantities from './quantities';
+
+export const UNKNOWN_VALUE = '—';
+const MINUS_SIGN = '−';
+
+function getLocaleCurrencySymbol({ languageTags, currencyCode }) {
+  const format = new Intl.NumberFormat(languageTags[0], {
+    style: 'currency',
+    currency: currencyCode,
+    numberingSystem: 'latn',
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
+  return format.format(0).replace(/[0\s]/g, '');
+}
+
+/**
+ * The only place where SI values become display text. `kind` is a key of
+ * buildQuantities, or 'duration' for minutes. An unknown value formats as "—".
+ */
+export default function createFormatter({ settings, locale, i18n }) {
+  const quantities = buildQuantities(settings);
+  const currencySymbol = settings.currency ?? getLocaleCurrencySymbol(locale);
+  const translateUnit = memoize(unit => i18n.t(`units.${unit}`));
+  const getNumberFormat = memoize(
+    digits =>
+      new Intl.NumberFormat(locale.languageTags[0], {
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      }),
+  );
+
+  /** The sign is dropped when the value rounds to zero. */
+  function getSign(value, fractionDigits) {
+    return value <= -0.5 / 10 ** fractionDigits ? MINUS_SIGN : '';
+  }
+
+  function formatNumber(value, fractionDigits = 0) {
+    return (
+      getSign(value, fractionDigits) +
+      getNumberFormat(fractionDigits).format(Math.abs(value))
+    );
+  }
+
+  function formatMoney(amount, fractionDigits) {
+    const pattern = /[a-z]\.?$/i.test(currencySymbol)
+      ? 'units.moneyWithCode'
+      : 'units.moneyWithSymbol';
+    const value = formatNumber(Math.abs(amount), fractionDigits);
+    return (
+      getSign(amount, fractionDigits) +
+      i18n.t(pattern, { symbol: currencySymbol, value })
+    );
+  }
+
+  function formatDuration(durationMin) {
+    const totalMinutes = Math.round(durationMin);
+    const totalHours = Math.floor(totalMinutes / 60);
+    const parts =
+      totalHours >= 48
+        ? { days: Math.floor(totalHours / 24), hours: totalHours % 24 }
+        : { hours: totalHours, minutes: totalMinutes % 60 };
+    const text = Object.entries(parts)
+      .filter(([, count]) => count > 0)
+      .map(([unit, count]) => `${formatNumber(count)} ${translateUnit(unit)}`)
+      .join(' ');
+    return text || `0 ${translateUnit('minutes')}`;
+  }
+
+  function getUnit(kind) {
+    const { unit } = quantities[kind];
+    if (unit === 'currency') {
+      return currencySymbol;
+    }
+    return unit ? translateUnit(unit) : '';
+  }
+
+  /** Returns `{ value, unit }` for layouts that style the two differently. */
+  function splitQuantity(kind, siValue) {
+    if (!Number.isFinite(siValue)) {
+      return { value: UNKNOWN_VALUE, unit: '' };
+    }
+    if (kind === 'duration') {
+      return { value: formatDuration(siValue), unit: '' };
+    }
+    const { unit, fractionDigits, convert } = quantities[kind];
+    return unit === 'currency'
+      ? { value: formatMoney(convert(siValue), fractionDigits), unit: '' }
+      : {
+          value: formatNumber(convert(siValue), fractionDigits),
+          unit: getUnit(kind),
+        };
+  }
+
+  function formatQuantity(kind, siValue) {
+    const { value, unit } = splitQuantity(kind, siValue);
+    if (unit === '') {
+      return value;
+    }
+    return quantities[kind].unit === 'percent'
+      ? i18n.t('units.percentage', { value })
+      : `${value} ${unit}`;
+  }
+
+  return {
+    ...createDateFormatter({ locale, i18n }),
+    convertQuantity: (kind, siValue) => quantities[kind].convert(siValue),
+    formatNumber,
+    formatQuantity,
+    getUnit,
+    splitQuantity,
+  };
+}
