@@ -97,13 +97,13 @@ function planDay({ date, tourCount, errands, deadline, random }) {
   return legs;
 }
 
-/** The return leg starts within the last hour, so it is "today" in any zone. */
+/** Both legs lie within the last hour, so they are "today" in any zone. */
 function planReferenceTour(now, random) {
-  const startAt = now - random.nextFloat(74, 78) * MINUTE_MS;
+  const startAt = now - random.nextFloat(56, 58) * MINUTE_MS;
   const [outbound, inbound] = planTour(
     [HOME, MARKET, HOME],
     startAt,
-    22 * MINUTE_MS,
+    14 * MINUTE_MS,
     random,
   );
   return [{ ...outbound, ...REFERENCE_DRIVE, isReference: true }, inbound];

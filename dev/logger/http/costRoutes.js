@@ -1,5 +1,6 @@
 // The cost routes of the bastelbert/teslamateapi fork.
 const express = require('express');
+const { DEFAULT_SETTINGS } = require('../settings');
 const {
   CURRENCY,
   CostError,
@@ -49,6 +50,8 @@ function createCostRoutes(database) {
   const changes = [];
   const findChange = requestId =>
     changes.find(change => change.request_id === requestId);
+  const findLatestChange = charge =>
+    changes.findLast(change => change.charge_id === charge.id);
 
   function getCharge(carId, chargeId) {
     const openCharge = database.findCar(carId)?.live.getOpenCharge();
@@ -64,6 +67,25 @@ function createCostRoutes(database) {
       );
     }
     return { charge, isCompleted };
+  }
+
+  function assertUndoable(charge, requestId) {
+    const latest = findLatestChange(charge);
+    if (latest.request_id !== requestId) {
+      throw new CostError(
+        409,
+        'not_latest_change',
+        'charge has a later change',
+      );
+    }
+    if (latest.new_cost !== formatCost(charge)) {
+      throw new CostError(
+        409,
+        'changed_externally',
+        'cost was edited elsewhere',
+        { current_cost: formatCost(charge) },
+      );
+    }
   }
 
   function applyChange(response, fields) {
@@ -92,6 +114,9 @@ function createCostRoutes(database) {
         { current_cost: formatCost(charge) },
       );
     }
+    if (fields.kind === 'undo') {
+      assertUndoable(charge, fields.undo_of);
+    }
     const cost = fields.new_cost === null ? null : Number(fields.new_cost);
     database.charges.replaceRow(fields.car_id, charge.id, row => ({
       ...row,
@@ -100,7 +125,7 @@ function createCostRoutes(database) {
     const change = {
       ...fields,
       currency: CURRENCY,
-      created_at: response.locals.format.toTime(database.getTime()),
+      created_at: `${new Date(database.getTime()).toISOString().slice(0, 19)}Z`,
     };
     changes.push(change);
     return sendJson(response, { data: change });
@@ -110,7 +135,7 @@ function createCostRoutes(database) {
     const carId = parseInteger(params.carId);
     const { charge, isCompleted } = getCharge(carId, parseInteger(params.id));
     const cost = formatCost(charge);
-    const latest = changes.findLast(change => change.charge_id === charge.id);
+    const latest = findLatestChange(charge);
     return sendJson(response, {
       data: {
         car_id: carId,
@@ -118,9 +143,10 @@ function createCostRoutes(database) {
         cost,
         currency: CURRENCY,
         completed: isCompleted,
-        confirmed:
-          latest?.kind === 'set' && latest.new_cost === cost ? latest : null,
-        teslamate_url: `${response.locals.settings.teslaMateUrl ?? ''}/charge-cost/${charge.id}`,
+        confirmed: latest?.new_cost === cost ? latest : null,
+        teslamate_url:
+          response.locals.settings.teslaMateUrl ??
+          DEFAULT_SETTINGS.teslaMateUrl,
       },
     });
   }
