@@ -1,0 +1,216 @@
+import { group } from 'd3-array';
+import pLimit from 'p-limit';
+import {
+  createEmptyIndex,
+  listMonths,
+  listMonthsToEvict,
+} from './historyIndex';
+import {
+  buildSection,
+  buildSectionAroundGaps,
+  evictDriveRows,
+  summarizeEntry,
+} from './monthEntry';
+import {
+  addWindow,
+  getUtcMonth,
+  getUtcMonthStart,
+  getWindowRange,
+  includesMonth,
+  subtractWindow,
+} from './monthWindows';
+import { ROW_KINDS } from './rowOrder';
+import { overlapsRange } from './unreadableGaps';
+
+const getMonthWindow = month => ({ from: month, to: month + 1 });
+
+/**
+ * Persists one car's history. `state` receives the current `index`, and a new
+ * `changedRange` whenever rows change. Changes are applied one at a time.
+ */
+export default function createHistoryStore({
+  cache,
+  carId,
+  state,
+  onDamagedEntry,
+}) {
+  const indexName = `${carId}/index`;
+  const getEntryName = month =>
+    `${carId}/month/${new Date(getUtcMonthStart(month)).toISOString().slice(0, 7)}`;
+  const getIndex = () => state.getState().index;
+  const enqueue = pLimit(1);
+
+  const indexLoaded = enqueue(async () => {
+    state.setState({
+      index: (await cache.readEntry(indexName)) ?? createEmptyIndex(),
+    });
+  });
+
+  /** Writes `entries`, a Map by month, and the index in one transaction. */
+  async function writeMonths(entries, indexChanges, changedWindow) {
+    const index = {
+      ...getIndex(),
+      ...indexChanges,
+      months: { ...getIndex().months },
+    };
+    const emptyMonths = [];
+    for (const [month, entry] of entries) {
+      index.months[month] = summarizeEntry(entry);
+      if (ROW_KINDS.every(kind => index.months[month].rowCounts[kind] === 0)) {
+        emptyMonths.push(month);
+        entries.delete(month);
+        delete index.months[month];
+      }
+    }
+    for (const month of listMonthsToEvict(index)) {
+      index.months[month] = { ...index.months[month], hasDriveRows: false };
+      const entry =
+        entries.get(month) ?? (await cache.readEntry(getEntryName(month)));
+      if (entry) {
+        entries.set(month, evictDriveRows(entry));
+      }
+    }
+
+    const entriesByName = Object.fromEntries(
+      [...entries].map(([month, entry]) => [getEntryName(month), entry]),
+    );
+    await cache.writeEntries({ ...entriesByName, [indexName]: index });
+    state.setState(
+      changedWindow
+        ? { index, changedRange: getWindowRange(changedWindow) }
+        : { index },
+    );
+    await cache.removeEntries(emptyMonths.map(getEntryName));
+  }
+
+  function applyKnownType(charge) {
+    const type = getIndex().chargeTypes[charge.startAt];
+    return type ? { ...charge, type } : charge;
+  }
+
+  async function buildEntry(month, rowsByKind, gaps) {
+    const monthGaps = gaps.filter(gap =>
+      overlapsRange(gap, getWindowRange(getMonthWindow(month))),
+    );
+    const needsCachedEntry = monthGaps.length > 0 && month in getIndex().months;
+    const cachedEntry = needsCachedEntry
+      ? await cache.readEntry(getEntryName(month))
+      : null;
+    const sections = ROW_KINDS.map(kind => {
+      const rows = rowsByKind[kind].get(month) ?? [];
+      const kindGaps = monthGaps.filter(gap => gap.kind === kind);
+      return [
+        kind,
+        buildSectionAroundGaps(kind, rows, kindGaps, cachedEntry?.[kind]),
+      ];
+    });
+    return Object.fromEntries(sections);
+  }
+
+  async function replaceWindow(
+    window,
+    { drives, charges, gaps },
+    indexChanges,
+  ) {
+    const index = { ...getIndex(), ...indexChanges };
+    const groupByMonth = rows => group(rows, row => getUtcMonth(row.startAt));
+    const rowsByKind = {
+      drives: groupByMonth(drives),
+      charges: groupByMonth(charges.map(applyKnownType)),
+    };
+    const months = new Set([
+      ...rowsByKind.drives.keys(),
+      ...rowsByKind.charges.keys(),
+      ...listMonths(index, window),
+    ]);
+    const entries = new Map();
+    for (const month of months) {
+      entries.set(month, await buildEntry(month, rowsByKind, gaps));
+    }
+
+    const isOwnedGap = gap => includesMonth(window, getUtcMonth(gap.to));
+    const changes = {
+      ...indexChanges,
+      unreadWindows: subtractWindow(index.unreadWindows, window),
+      pendingWindows: subtractWindow(index.pendingWindows, window),
+      gaps: [
+        ...index.gaps.filter(gap => !isOwnedGap(gap)),
+        ...gaps.filter(isOwnedGap),
+      ],
+    };
+    await writeMonths(entries, changes, window);
+  }
+
+  /** Merges `changes` into the cached row that starts at `startAt`, if there is one. */
+  async function updateRow(kind, startAt, changes, indexChanges) {
+    const month = getUtcMonth(startAt);
+    const entry =
+      month in getIndex().months
+        ? await cache.readEntry(getEntryName(month))
+        : null;
+    const cachedRow = entry?.[kind].rows?.find(row => row.startAt === startAt);
+    if (
+      cachedRow &&
+      Object.keys(changes).some(field => changes[field] !== cachedRow[field])
+    ) {
+      const rows = entry[kind].rows.map(row =>
+        row === cachedRow ? { ...row, ...changes } : row,
+      );
+      const entries = new Map([
+        [month, { ...entry, [kind]: buildSection(kind, rows) }],
+      ]);
+      await writeMonths(entries, indexChanges, getMonthWindow(month));
+    } else if (indexChanges) {
+      await writeMonths(new Map(), indexChanges);
+    }
+  }
+
+  /** In memory only: the next write persists it, and a relaunch detects it again. */
+  function markMonthUnread(month) {
+    const { months, unreadWindows, pendingWindows } = getIndex();
+    if (!(month in months)) {
+      return;
+    }
+    const index = {
+      ...getIndex(),
+      months: { ...months },
+      unreadWindows: addWindow(unreadWindows, getMonthWindow(month)),
+      pendingWindows: addWindow(pendingWindows, getMonthWindow(month)),
+    };
+    delete index.months[month];
+    state.setState({ index });
+    onDamagedEntry();
+  }
+
+  return {
+    getIndex,
+    loadIndex: () => indexLoaded.then(getIndex),
+
+    /** Resolves with null for a damaged entry, after scheduling its month to be read again. */
+    async readMonth(month) {
+      const entry = await cache.readEntry(getEntryName(month));
+      if (!entry) {
+        await enqueue(() => markMonthUnread(month));
+      }
+      return entry;
+    },
+
+    replaceWindow: (window, contents, indexChanges) =>
+      enqueue(() => replaceWindow(window, contents, indexChanges)),
+
+    updateIndex: changes => enqueue(() => writeMonths(new Map(), changes)),
+
+    updateRow: (kind, startAt, changes) =>
+      enqueue(() => updateRow(kind, startAt, changes)),
+
+    saveChargeType: ({ startAt, type }) =>
+      enqueue(() =>
+        updateRow(
+          'charges',
+          startAt,
+          { type },
+          { chargeTypes: { ...getIndex().chargeTypes, [startAt]: type } },
+        ),
+      ),
+  };
+}

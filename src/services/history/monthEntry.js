@@ -1,0 +1,57 @@
+import { isChargeTypeAmbiguous } from '../../analytics/chargeType';
+import {
+  mergeKeyedTotals,
+  sumChargesByDay,
+  sumDrivesByDay,
+  sumTotals,
+} from '../../analytics/totals';
+import { compareRows } from './rowOrder';
+
+// A month entry is `{ drives, charges }`, each `{ rows, dayTotals }`. Evicting a
+// month sets `drives.rows` to null and keeps its day totals.
+
+const SUM_BY_DAY = { drives: sumDrivesByDay, charges: sumChargesByDay };
+
+export function buildSection(kind, rows) {
+  return { rows, dayTotals: SUM_BY_DAY[kind](rows) };
+}
+
+/** Builds a section from fetched `rows`, keeping what was cached for `gaps`. */
+export function buildSectionAroundGaps(kind, rows, gaps, cachedSection) {
+  if (gaps.length === 0 || !cachedSection) {
+    return buildSection(kind, rows);
+  }
+  if (cachedSection.rows === null) {
+    const cachedCount = sumTotals(
+      Object.values(cachedSection.dayTotals),
+    ).driveCount;
+    return cachedCount > rows.length ? cachedSection : buildSection(kind, rows);
+  }
+  const fetchedStarts = new Set(rows.map(row => row.startAt));
+  const retainedRows = cachedSection.rows.filter(
+    ({ startAt }) =>
+      !fetchedStarts.has(startAt) &&
+      gaps.some(gap => startAt >= gap.from && startAt <= gap.to),
+  );
+  return buildSection(kind, [...rows, ...retainedRows].sort(compareRows));
+}
+
+export function evictDriveRows(entry) {
+  return { ...entry, drives: { ...entry.drives, rows: null } };
+}
+
+/** Returns what the index records about `entry`. `totals` is keyed by local month. */
+export function summarizeEntry({ drives, charges }) {
+  const totals = mergeKeyedTotals([drives.dayTotals, charges.dayTotals], day =>
+    day.slice(0, 7),
+  );
+  const { driveCount, chargeCount } = sumTotals(Object.values(totals));
+  return {
+    rowCounts: { drives: driveCount, charges: chargeCount },
+    hasDriveRows: drives.rows !== null,
+    ambiguousChargeStarts: charges.rows
+      .filter(isChargeTypeAmbiguous)
+      .map(charge => charge.startAt),
+    totals,
+  };
+}

@@ -1,0 +1,71 @@
+import { greatest } from 'd3-array';
+
+// Each split costs two requests. Isolating one row in 1,024 takes ten splits.
+const MAX_SPLIT_COUNT = 200;
+const MAX_CONSECUTIVE_EMPTY_SPLITS = 32;
+
+// A page is `{ offset, size, rows }`, with null rows when the server failed it.
+
+function dropPagesPastEnd(pages) {
+  const lastIndex = pages.findIndex(
+    ({ rows, size }) => rows !== null && rows.length < size,
+  );
+  return lastIndex === -1 ? pages : pages.slice(0, lastIndex + 1);
+}
+
+/**
+ * The end of the list comes first, because it makes the unreadable count exact.
+ * Then come the edges of each unreadable run, where readable rows are likeliest.
+ */
+function getSplitPriority(pages, index) {
+  const nextRows = pages[index + 1]?.rows;
+  if (nextRows?.length === 0) {
+    return 2;
+  }
+  return index === 0 || pages[index - 1].rows || nextRows ? 1 : 0;
+}
+
+function selectPageToSplit(pages) {
+  const candidates = pages
+    .map((page, index) => ({
+      ...page,
+      index,
+      priority: getSplitPriority(pages, index),
+    }))
+    .filter(({ rows, size }) => rows === null && size > 1);
+  return greatest(
+    candidates,
+    (first, second) =>
+      first.priority - second.priority || first.size - second.size,
+  );
+}
+
+/**
+ * One NULL column fails its whole page. Halves failed pages until the bad rows
+ * stand alone or the effort limit is reached. Page sizes are powers of two.
+ */
+export default async function splitFailedPages(initialPages, fetchPage) {
+  let pages = initialPages;
+  let emptySplitCount = 0;
+
+  for (let splitCount = 0; splitCount < MAX_SPLIT_COUNT; splitCount++) {
+    const page = selectPageToSplit(pages);
+    if (!page || emptySplitCount === MAX_CONSECUTIVE_EMPTY_SPLITS) {
+      break;
+    }
+    const size = page.size / 2;
+    const halves = [
+      await fetchPage(page.offset, size),
+      await fetchPage(page.offset + size, size),
+    ];
+    emptySplitCount = halves.some(half => half.rows?.length > 0)
+      ? 0
+      : emptySplitCount + 1;
+    pages = dropPagesPastEnd([
+      ...pages.slice(0, page.index),
+      ...halves,
+      ...pages.slice(page.index + 1),
+    ]);
+  }
+  return pages;
+}
