@@ -1,0 +1,26 @@
+import { QueryClient } from '@tanstack/react-query';
+import loadStore from '../store/loadStore';
+import { MINUTE_MS } from '../utils/time';
+import createSessionManager from './sessionManager';
+
+const QUERY_DEFAULTS = {
+  // Most queries read the on-device cache, so they must run offline too.
+  networkMode: 'always',
+  retry: false,
+  refetchOnWindowFocus: false,
+  gcTime: MINUTE_MS,
+};
+
+/** Loads the owner's data and creates the long-lived objects that screens share. */
+export default async function createRuntime(device) {
+  const { store, persistence } = await loadStore(device.storage);
+  const queryClient = new QueryClient({
+    // A mutation's variables can hold credentials, so none is retained after use.
+    defaultOptions: {
+      queries: QUERY_DEFAULTS,
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const sessions = createSessionManager({ store, device, queryClient });
+  return { device, persistence, queryClient, sessions, store };
+}
