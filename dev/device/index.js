@@ -1,0 +1,14 @@
+import keychain from './keychain';
+import locale from './locale';
+import network from './network';
+import sendThroughRelay from './relayAdapter';
+import storage from './storage';
+
+/** The browser's stand-ins for src/device. */
+export default {
+  httpAdapter: sendThroughRelay,
+  keychain,
+  locale,
+  network,
+  storage,
+};

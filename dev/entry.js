@@ -1,0 +1,15 @@
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { name as appName } from '../app.json';
+import device from './device';
+import { getSwitches, setSwitches } from './device/switches';
+
+// The controls page and the flows operate the stand-in device through this object.
+window.standIn = { device, getSwitches, setSwitches };
+
+const PreviewApp = () => <App device={device} />;
+
+AppRegistry.registerComponent(appName, () => PreviewApp);
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('root'),
+});

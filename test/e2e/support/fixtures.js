@@ -1,0 +1,37 @@
+const { test: baseTest, expect } = require('@playwright/test');
+const { startLogger } = require('../../../dev/logger/startLogger');
+const { createAppDriver } = require('./createAppDriver');
+const { startLeakAudit } = require('./leakAudit');
+
+const test = baseTest.extend({
+  // The origins the app may contact. Each started logger adds its own.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
+  allowedOrigins: ({}, provide) => provide(new Set()),
+
+  /** `startLogger(options)`, closed when the test ends. */
+  async startLogger({ allowedOrigins }, provide) {
+    const loggers = [];
+    await provide(async options => {
+      const logger = await startLogger({ driveCount: 200, ...options });
+      loggers.push(logger);
+      allowedOrigins.add(logger.url);
+      return logger;
+    });
+    await Promise.all(loggers.map(logger => logger.close()));
+  },
+
+  /** The app's driver. Every flow that uses it is audited for leaks and crashes. */
+  async app({ page, baseURL, allowedOrigins }, provide) {
+    const app = createAppDriver(page);
+    const assertNothingLeaked = startLeakAudit({
+      page,
+      app,
+      baseURL,
+      allowedOrigins,
+    });
+    await provide(app);
+    await assertNothingLeaked();
+  },
+});
+
+module.exports = { expect, test };
