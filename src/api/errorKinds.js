@@ -4,6 +4,9 @@ const CREDENTIAL_KINDS = [
   'proxyRejected',
   'credentialsMissing',
 ];
+const ADDRESS_KINDS = ['notFound', 'teslaMateWeb', 'tls'];
+
+export const isAddressError = error => ADDRESS_KINDS.includes(error?.kind);
 
 export const isNoResponseError = error =>
   NO_RESPONSE_KINDS.includes(error?.kind);

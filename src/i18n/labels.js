@@ -27,3 +27,13 @@ export function getLocationName({ geofence, lat, lon }) {
     geofence ?? (lat === null ? null : `${lat.toFixed(4)}, ${lon.toFixed(4)}`)
   );
 }
+
+/** Returns `{ title, message }`: what failed, and the next step. */
+export function describeError(t, error, host) {
+  const kind = error.kind ?? 'unexpected';
+  const values = { ...error.details, host };
+  return {
+    title: t(`errors.${kind}.title`, values),
+    message: t(`errors.${kind}.advice`, values),
+  };
+}

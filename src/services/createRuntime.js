@@ -22,5 +22,11 @@ export default async function createRuntime(device) {
     },
   });
   const sessions = createSessionManager({ store, device, queryClient });
-  return { device, persistence, queryClient, sessions, store };
+
+  function close() {
+    sessions.state.getState().session?.close();
+    queryClient.clear();
+  }
+
+  return { close, device, persistence, queryClient, sessions, store };
 }

@@ -25,6 +25,7 @@ export default function createServerSession({ server, device }) {
   const unsubscribeNetwork = device.network.subscribe(hasNetwork =>
     connection.setState({ hasNetwork }),
   );
+  const cacheStatus = createObservable({ error: null });
   const historiesByCarId = new Map();
   let authHeaders = null;
 
@@ -59,10 +60,19 @@ export default function createServerSession({ server, device }) {
     key: `session-${sessionCount}`,
     server,
     cache,
+    cacheStatus,
     client,
     connection,
     getAuthHeaders,
     readStatus: createStatusReader(client),
+
+    /** Does not wait for the write; a failure becomes `cacheStatus.error`. */
+    saveToCache(name, data) {
+      cache.writeEntries({ [name]: data }).then(
+        () => cacheStatus.setState({ error: null }),
+        error => cacheStatus.setState({ error }),
+      );
+    },
 
     getHistory(car) {
       if (!historiesByCarId.has(car.id)) {

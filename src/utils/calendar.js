@@ -46,3 +46,10 @@ export function isInRange(timestamp, range) {
     timestamp >= (range.from ?? -Infinity) && timestamp < (range.to ?? Infinity)
   );
 }
+
+export function rangesOverlap(first, second) {
+  return (
+    (first.from ?? -Infinity) < (second.to ?? Infinity) &&
+    (second.from ?? -Infinity) < (first.to ?? Infinity)
+  );
+}

@@ -34,6 +34,8 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
   const detailCache = createDetailCache({ cache, carId: car.id });
   const enqueue = pLimit(1);
   let queuedSync = null;
+  let activityMarker = null;
+  let hasMissedRows = false;
 
   function reportError(error) {
     if (!isCancellation(error)) {
@@ -53,6 +55,11 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
         onCarFetched: fetchedCar => state.setState({ car: fetchedCar }),
       });
       state.setState({ isSyncing: false, isRepairing: false, error: null });
+      if (hasMissedRows) {
+        // The server answers again, so reads that lacked months are repeated.
+        hasMissedRows = false;
+        state.setState({ changedRange: {} });
+      }
       await settleChargeTypes(context);
     } catch (error) {
       // Stops the requests that ran alongside the failed one.
@@ -78,6 +85,14 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
     }
     queuedSync.isFullRead ||= isFullRead;
     return queuedSync.promise;
+  }
+
+  /** Syncs when `marker` differs from the previous one: a drive or charge may have ended. */
+  function reportActivity(marker) {
+    if (activityMarker !== null && marker !== activityMarker) {
+      sync();
+    }
+    activityMarker = marker;
   }
 
   function repairCache() {
@@ -113,8 +128,17 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
   return {
     state,
     sync,
+    reportActivity,
     readDayTotals,
-    iterateMonths: createMonthIterator({ store, state, remoteRows, isOffline }),
+    iterateMonths: createMonthIterator({
+      store,
+      state,
+      remoteRows,
+      isOffline,
+      onMissingRows: () => {
+        hasMissedRows = true;
+      },
+    }),
     ...createDetailReader({
       client,
       getCar,

@@ -84,3 +84,14 @@ export function getUnreadableCounts(index) {
     charges: countUnreadableRows(index, 'charges'),
   };
 }
+
+/** Returns the share of `car`'s drives, from 0 to 1, that the sync no longer has to read. */
+export function calculateProgress(index, car) {
+  const pendingCount = sum(index.pendingWindows, window =>
+    countRows(index, 'drives', window),
+  );
+  return Math.min(
+    1,
+    (countRows(index, 'drives') - pendingCount) / (car.driveCount || 1),
+  );
+}

@@ -35,6 +35,7 @@ export default function createMonthIterator({
   state,
   remoteRows,
   isOffline,
+  onMissingRows,
 }) {
   function isAboutToSync(month) {
     const { index, isSyncing } = state.getState();
@@ -116,6 +117,9 @@ export default function createMonthIterator({
         } else {
           batch.missingRange = intersectMonth(month, range);
         }
+      }
+      if (batch.missingRange && !isCacheOnly) {
+        onMissingRows();
       }
       yield {
         ...batch,

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextInput, useTheme } from 'react-native-paper';
+import Typography from './Typography';
+
+/** A text input bound to react-hook-form. Schema messages are translation keys. */
+export default function FormField({
+  control,
+  name,
+  label,
+  hint,
+  isSecret = false,
+  ...inputProps
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { field, fieldState } = useController({ control, name });
+  const [isRevealed, setIsRevealed] = useState(false);
+  const { error } = fieldState;
+  const helperText = error ? t(error.message) : hint;
+
+  const revealButton = isSecret && (
+    <TextInput.Icon
+      icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+      accessibilityLabel={t(
+        isRevealed ? 'common.hideSecret' : 'common.showSecret',
+      )}
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  );
+
+  return (
+    <View>
+      <TextInput
+        ref={field.ref}
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        error={Boolean(error)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        secureTextEntry={isSecret && !isRevealed}
+        right={revealButton}
+        style={{ backgroundColor: colors.card }}
+        outlineStyle={styles.outline}
+        {...inputProps}
+      />
+      {helperText ? (
+        <Typography
+          role={error && 'alert'}
+          variant="caption"
+          color={error ? 'error' : 'muted'}
+          style={styles.helper}
+        >
+          {helperText}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: 12 },
+  helper: { paddingHorizontal: 4, paddingTop: 4 },
+});

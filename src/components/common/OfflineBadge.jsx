@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import useConnection from '../../hooks/useConnection';
+import StatusBadge from './StatusBadge';
+
+export default function OfflineBadge() {
+  const { t } = useTranslation();
+  const { isOffline } = useConnection();
+  return isOffline ? (
+    <StatusBadge
+      role="status"
+      icon="cloud-off-outline"
+      color="warning"
+      label={t('common.offline')}
+    />
+  ) : null;
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import GlyphButton from '../common/GlyphButton';
+import Typography from '../common/Typography';
+
+export default function TopBar({ title, hasBackButton = true, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      {hasBackButton && (
+        <GlyphButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <Typography
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </Typography>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: 8,
+  },
+  title: { flex: 1, paddingHorizontal: 8 },
+});

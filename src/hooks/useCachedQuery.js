@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import useSession from './useSession';
+
+/** Queries under this key are refetched by a pull to refresh. */
+export const getServerQueryKey = session => [session.key, 'server'];
+
+/**
+ * A server read whose last result is stored in the cache under `name`, so that
+ * it shows at once on the next launch and offline. Returns `{ data, error, refetch }`.
+ */
+export default function useCachedQuery({
+  name,
+  fetchData,
+  select,
+  staleTime = Infinity,
+}) {
+  const session = useSession();
+
+  const serverQuery = useQuery({
+    queryKey: [...getServerQueryKey(session), name],
+    async queryFn({ signal }) {
+      const data = await fetchData({ signal });
+      session.saveToCache(name, data);
+      return data;
+    },
+    select,
+    staleTime,
+    retryOnMount: staleTime !== Infinity,
+  });
+  const storageQuery = useQuery({
+    queryKey: [session.key, 'storage', name],
+    queryFn: () => session.cache.readEntry(name),
+    select: data => (data && select ? select(data) : data),
+    staleTime: Infinity,
+  });
+
+  return {
+    data: serverQuery.data ?? storageQuery.data ?? null,
+    error: storageQuery.isPending ? null : serverQuery.error,
+    refetch: serverQuery.refetch,
+  };
+}
