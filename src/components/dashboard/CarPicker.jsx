@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+import { useTheme } from 'react-native-paper';
+import { useDispatch } from 'react-redux';
+import { MIN_TOUCH_SIZE } from '../../config/metrics';
+import useSession from '../../hooks/useSession';
+import { getCarName } from '../../i18n/labels';
+import { chooseCar } from '../../store/slices/serversSlice';
+import Glyph from '../common/Glyph';
+
+const ArrowDown = () => (
+  <Glyph name="chevron-down" size={24} color="onHeader" />
+);
+const ArrowUp = () => <Glyph name="chevron-up" size={24} color="onHeader" />;
+const Tick = () => <Glyph name="check" />;
+
+export default function CarPicker({ cars, activeCar }) {
+  const { t } = useTranslation();
+  const { colors, fonts, cardShadow } = useTheme();
+  const dispatch = useDispatch();
+  const serverId = useSession().server.id;
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <DropDownPicker
+      open={isOpen}
+      setOpen={setIsOpen}
+      items={cars.map(car => ({ value: car.id, label: getCarName(t, car) }))}
+      value={activeCar.id}
+      setValue={getCarId =>
+        dispatch(chooseCar({ serverId, carId: getCarId() }))
+      }
+      listMode="SCROLLVIEW"
+      dropDownDirection="BOTTOM"
+      closeOnBackPressed
+      props={{
+        role: 'button',
+        'aria-label': t('dashboard.car'),
+        accessibilityHint: getCarName(t, activeCar),
+        'aria-expanded': isOpen,
+      }}
+      itemProps={{ role: 'button' }}
+      labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.4 }}
+      itemLabelProps={{ numberOfLines: 1 }}
+      ArrowDownIconComponent={ArrowDown}
+      ArrowUpIconComponent={ArrowUp}
+      TickIconComponent={Tick}
+      style={[styles.button, { backgroundColor: colors.header }]}
+      textStyle={[
+        styles.text,
+        { color: colors.text, fontFamily: fonts.default.fontFamily },
+      ]}
+      labelStyle={[styles.label, { color: colors.onHeader }]}
+      listItemContainerStyle={styles.item}
+      dropDownContainerStyle={[
+        styles.list,
+        { backgroundColor: colors.card, boxShadow: cardShadow },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'flex-start',
+    borderWidth: 0,
+    paddingHorizontal: 0,
+  },
+  text: { fontSize: 16 },
+  label: { flex: -1, fontSize: 26, fontWeight: '700' },
+  item: { height: 48, paddingHorizontal: 16 },
+  list: {
+    maxWidth: 320,
+    borderWidth: 0,
+    borderRadius: 12,
+    borderTopLeftRadius: 12,
+    borderTopRightRadius: 12,
+  },
+});

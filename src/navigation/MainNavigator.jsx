@@ -1,0 +1,57 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTheme } from 'react-native-paper';
+import UnsavedDataBanner from '../components/layout/UnsavedDataBanner';
+import LiveUpdates from '../components/providers/LiveUpdates';
+import useSession from '../hooks/useSession';
+import ActiveCarGate from './ActiveCarGate';
+import { CAR_SCREENS, SERVER_SCREENS, SETUP_SCREENS } from './screenTables';
+
+const Stack = createNativeStackNavigator();
+
+const renderCarLayout = ({ children }) => (
+  <ActiveCarGate>{children}</ActiveCarGate>
+);
+
+function renderScreens(screens, layout) {
+  return Object.entries(screens).map(([name, getComponent]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={getComponent}
+      layout={layout}
+    />
+  ));
+}
+
+export default function MainNavigator() {
+  const session = useSession();
+  const { colors, dark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, dark],
+  );
+
+  return (
+    <>
+      {session && <LiveUpdates key={session.key} />}
+      {/* The key discards every screen of the previous server on a switch. */}
+      <NavigationContainer
+        key={session?.server.id}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {renderScreens(session ? SERVER_SCREENS : SETUP_SCREENS)}
+          {session && renderScreens(CAR_SCREENS, renderCarLayout)}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <UnsavedDataBanner />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+// Screens are required on first use, which keeps their code out of the launch.
+
+/** Shown while no server is saved. The first entry is the initial route. */
+export const SETUP_SCREENS = {
+  Welcome: () => require('../screens/Servers/WelcomeScreen').default,
+  ServerEditor: () => require('../screens/Servers/ServerEditorScreen').default,
+};
+
+/** Shown once a server is active. The first entry is the initial route. */
+export const SERVER_SCREENS = {
+  Dashboard: () => require('../screens/Dashboard/DashboardScreen').default,
+  ServerEditor: SETUP_SCREENS.ServerEditor,
+  Servers: () => require('../screens/Servers/ServerListScreen').default,
+};
+
+/** Rendered only while there is an active car. */
+export const CAR_SCREENS = {};
