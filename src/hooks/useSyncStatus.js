@@ -5,7 +5,7 @@ import {
 import useHistory from './useHistory';
 import useObservable from './useObservable';
 
-/** `isComplete` is false while any month is unread, so totals are partial. */
+/** `isComplete` is false while any month is unread, and null until the index has loaded. */
 export default function useSyncStatus() {
   const { car, index, isSyncing, isRepairing, error } = useObservable(
     useHistory().state,
@@ -14,7 +14,7 @@ export default function useSyncStatus() {
     isSyncing,
     isRepairing,
     error,
-    isComplete: index?.unreadWindows.length === 0,
+    isComplete: index && index.unreadWindows.length === 0,
     hasPendingMonths: index?.pendingWindows.length > 0,
     progress: index ? calculateProgress(index, car) : 0,
     syncedAt: index?.syncedAt ?? null,

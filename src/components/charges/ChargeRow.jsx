@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import useFormatter from '../../hooks/useFormatter';
+import { getPlaceName } from '../../i18n/labels';
+import RowPanel from '../history/RowPanel';
+
+function ChargeRow({ row, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const { formatDate, formatQuantity } = useFormatter();
+  const isRunning = row.endAt === null;
+  const levelsText = `${formatQuantity('count', row.startBattery)}→${formatQuantity('percent', row.endBattery)}`;
+  return (
+    <RowPanel
+      icon={row.type === 'DC' ? 'flash' : 'power-plug'}
+      iconColor={isRunning ? 'charging' : 'primary'}
+      title={getPlaceName(t, row.address)}
+      timeText={formatDate('time', row.startAt)}
+      leadingFigure={formatQuantity('energy', row.addedKwh)}
+      figures={[
+        levelsText,
+        row.type,
+        formatQuantity('duration', row.durationMin),
+      ]}
+      trailingFigure={
+        isRunning
+          ? t('history.charges.inProgress')
+          : formatQuantity('money', row.cost)
+      }
+      isSelected={isSelected}
+      onPress={() => onPress(row)}
+    />
+  );
+}
+
+export default memo(ChargeRow);

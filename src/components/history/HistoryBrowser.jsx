@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import useRefresh from '../../hooks/useRefresh';
+import EmptyMessage from '../common/EmptyMessage';
+import GlyphButton from '../common/GlyphButton';
+import PullToRefresh from '../layout/PullToRefresh';
+import TopBar from '../layout/TopBar';
+import FilterBar from './FilterBar';
+import HistoryList from './HistoryList';
+import PlaceSearchField from './PlaceSearchField';
+
+/**
+ * A filtered list with, on wide windows, the detail of `selection` (see
+ * useRowSelection) beside it. Other props go to HistoryList.
+ */
+export default function HistoryBrowser({
+  kind,
+  icon,
+  filter,
+  toggles,
+  onFilterChange,
+  selection,
+  DetailComponent,
+  ...listProps
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { refresh, isRefreshing } = useRefresh();
+  const { isSplitView, selectedRow, openRow } = selection;
+  const isSearching = filter.place !== undefined;
+  const updateFilter = changes => onFilterChange({ ...filter, ...changes });
+
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <View style={isSplitView ? styles.listPane : styles.fullWidth}>
+        <TopBar title={t(`history.${kind}.title`)}>
+          <GlyphButton
+            icon={isSearching ? 'magnify-close' : 'magnify'}
+            label={t(
+              isSearching ? 'history.closeSearch' : 'history.searchPlaces',
+            )}
+            onPress={() =>
+              updateFilter({ place: isSearching ? undefined : '' })
+            }
+          />
+          <GlyphButton
+            icon="refresh"
+            label={t('common.refresh')}
+            onPress={refresh}
+          />
+        </TopBar>
+        {isSearching && (
+          <PlaceSearchField
+            value={filter.place}
+            onChange={place => updateFilter({ place })}
+          />
+        )}
+        <FilterBar filter={filter} toggles={toggles} onChange={updateFilter} />
+        <HistoryList
+          kind={kind}
+          icon={icon}
+          filter={filter}
+          selectedRow={selectedRow}
+          onPressRow={openRow}
+          refreshControl={
+            <PullToRefresh isRefreshing={isRefreshing} onRefresh={refresh} />
+          }
+          {...listProps}
+        />
+      </View>
+      {isSplitView && (
+        <View style={[styles.detailPane, { borderColor: colors.tint }]}>
+          {selectedRow ? (
+            <DetailComponent
+              key={selectedRow.id}
+              row={selectedRow}
+              hasBackButton={false}
+            />
+          ) : (
+            <EmptyMessage icon={icon} title={t(`history.${kind}.choose`)} />
+          )}
+        </View>
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  fullWidth: { flex: 1 },
+  listPane: { width: 400 },
+  detailPane: { flex: 1, borderLeftWidth: 1 },
+});

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_PADDING } from '../../config/metrics';
+import useHistoryPages from '../../hooks/useHistoryPages';
+import buildListItems from './buildListItems';
+import DayHeader from './DayHeader';
+import ListFooter from './ListFooter';
+import SyncNotice from './SyncNotice';
+
+// New rows arrive at the top; they scroll into view only for an owner who is there.
+const CONTENT_POSITION = { autoscrollToTopThreshold: 1 };
+
+const getItemKey = item => String(item.id);
+const getItemType = item => (item.dayRows ? 'header' : 'row');
+
+function isFilterActive({ range = {}, ...fields }) {
+  return [range.from, range.to, ...Object.values(fields)].some(Boolean);
+}
+
+/** Drives or charges under sticky day headers, growing by a page as the owner scrolls. */
+export default function HistoryList({
+  kind,
+  icon,
+  filter,
+  RowComponent,
+  selectedRow,
+  onPressRow,
+  renderLeadingRow,
+  refreshControl,
+}) {
+  const listRef = useRef(null);
+  const query = useHistoryPages(kind, filter);
+  const pages = query.data?.pages;
+  const { items, headerIndexes } = useMemo(
+    () => buildListItems(pages ?? []),
+    [pages],
+  );
+  const selectedId = selectedRow?.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.dayRows ? (
+        <DayHeader kind={kind} dayRows={item.dayRows} />
+      ) : (
+        <View style={styles.row}>
+          <RowComponent
+            row={item}
+            isSelected={item.id === selectedId}
+            onPress={onPressRow}
+          />
+        </View>
+      ),
+    [kind, selectedId, onPressRow],
+  );
+
+  async function loadNextPage() {
+    // Cancelling a reload of the existing pages would leave them outdated.
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        stickyHeaderIndices={headerIndexes}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SyncNotice kinds={[kind]} />
+            {renderLeadingRow?.(pages?.[0].rows ?? [])}
+          </View>
+        }
+        ListFooterComponent={
+          <ListFooter
+            kind={kind}
+            icon={icon}
+            query={query}
+            isFiltered={isFilterActive(filter)}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clips the sticky header as the next one pushes it out.
+  container: { flex: 1, overflow: 'hidden' },
+  header: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 2 },
+  row: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+});

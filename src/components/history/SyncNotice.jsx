@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { isNoResponseError } from '../../api/errorKinds';
+import useHistory from '../../hooks/useHistory';
+import useSyncStatus from '../../hooks/useSyncStatus';
+import Notice from '../common/Notice';
+import ProgressMeter from '../common/ProgressMeter';
+import ServerErrorNotice from '../common/ServerErrorNotice';
+
+/** Says when the history on screen is not final: syncing, failed, partial or unreadable. */
+export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
+  const { t } = useTranslation();
+  const history = useHistory();
+  const {
+    isSyncing,
+    isRepairing,
+    isComplete,
+    hasPendingMonths,
+    progress,
+    error,
+    unreadableCounts,
+  } = useSyncStatus();
+  const isReadingHistory = isSyncing && (hasPendingMonths || !isComplete);
+  // With a complete cache, the offline badge says all there is to say.
+  const isErrorShown =
+    !isReadingHistory && !(isComplete && isNoResponseError(error));
+  const progressTitle = t(
+    isComplete ? 'history.sync.checking' : 'history.sync.reading',
+  );
+  const partialMessage = t(
+    isRepairing ? 'history.sync.repairing' : 'history.sync.partial',
+  );
+
+  return (
+    <>
+      {isErrorShown && (
+        <ServerErrorNotice error={error} onRetry={history.sync} />
+      )}
+      {isReadingHistory && (
+        <Notice title={progressTitle} message={!isComplete && partialMessage}>
+          <ProgressMeter label={progressTitle} fraction={progress} />
+        </Notice>
+      )}
+      {!isSyncing && isComplete === false && (
+        <Notice
+          tone="warning"
+          title={t('history.sync.incomplete')}
+          message={partialMessage}
+        />
+      )}
+      {kinds
+        .filter(kind => unreadableCounts[kind] > 0)
+        .map(kind => (
+          <Notice
+            key={kind}
+            tone="warning"
+            title={t(`history.${kind}.unreadable`, {
+              count: unreadableCounts[kind],
+            })}
+            message={t('history.sync.unreadableAdvice')}
+          />
+        ))}
+    </>
+  );
+}

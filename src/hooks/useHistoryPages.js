@@ -1,0 +1,37 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { createRowMatcher } from '../analytics/rowFilter';
+import readPage from '../services/history/readPage';
+import { DAY_MS } from '../utils/time';
+import useActiveCar from './useActiveCar';
+import { getHistoryQueryKey } from './useHistoryQuery';
+import useSession from './useSession';
+
+/** Older changes cannot affect the loaded pages; the margin covers the last day's total. */
+function getLoadedRange(range, data) {
+  const cursor = data?.pages.at(-1).nextCursor;
+  return cursor ? { ...range, from: cursor.startAt - DAY_MS } : { ...range };
+}
+
+/** An infinite query of readPage results for `kind` under `filter`. */
+export default function useHistoryPages(kind, filter) {
+  const session = useSession();
+  const car = useActiveCar();
+  const { range } = filter;
+  return useInfiniteQuery({
+    queryKey: [...getHistoryQueryKey(session, car.id), 'pages', kind, filter],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readPage(session.getHistory(car), {
+        kind,
+        range,
+        isMatch: createRowMatcher(filter),
+        cursor,
+        signal,
+      }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    meta: { getRange: data => getLoadedRange(range, data) },
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
