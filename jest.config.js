@@ -24,6 +24,7 @@ module.exports = {
       // Modules without React run in plain Node, which starts much faster.
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.js'],
+      transform: { '\\.m?jsx?$': 'babel-jest' },
       transformIgnorePatterns,
     },
     {
@@ -37,7 +38,7 @@ module.exports = {
         './test/support/setupApp.js',
       ],
       transform: {
-        '\\.jsx?$': 'babel-jest',
+        '\\.m?jsx?$': 'babel-jest',
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
       transformIgnorePatterns,
