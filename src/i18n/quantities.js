@@ -52,5 +52,10 @@ export default function buildQuantities({
     money: defineQuantity('currency', 2),
     totalMoney: defineQuantity('currency', 0),
     moneyPerDistance: defineQuantity('currency', 2, perKm => perKm * kmPerUnit),
+    moneyPer100Distance: defineQuantity(
+      'currency',
+      2,
+      perKm => perKm * kmPerUnit * 100,
+    ),
   };
 }

@@ -4,8 +4,9 @@ import persistStore from './persistStore';
 import layoutsSlice from './slices/layoutsSlice';
 import serversSlice from './slices/serversSlice';
 import settingsSlice from './slices/settingsSlice';
+import statisticsSlice from './slices/statisticsSlice';
 
-const SLICES = [layoutsSlice, serversSlice, settingsSlice];
+const SLICES = [layoutsSlice, serversSlice, settingsSlice, statisticsSlice];
 
 /** Creates the store from the saved slices and saves each later change. */
 export default async function loadStore(storage) {
