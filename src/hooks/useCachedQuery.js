@@ -7,22 +7,26 @@ export const getServerQueryKey = session => [session.key, 'server'];
 /**
  * A server read whose last result is stored in the cache under `name`, so that
  * it shows at once on the next launch and offline. Returns `{ data, error, refetch }`.
+ * `fetchData` receives `{ signal, isRefetch }`. With `isCacheOnly` it is not called.
  */
 export default function useCachedQuery({
   name,
   fetchData,
   select,
   staleTime = Infinity,
+  isCacheOnly = false,
 }) {
   const session = useSession();
 
   const serverQuery = useQuery({
     queryKey: [...getServerQueryKey(session), name],
-    async queryFn({ signal }) {
-      const data = await fetchData({ signal });
+    async queryFn({ signal, client, queryKey }) {
+      const isRefetch = client.getQueryData(queryKey) !== undefined;
+      const data = await fetchData({ signal, isRefetch });
       session.saveToCache(name, data);
       return data;
     },
+    enabled: !isCacheOnly,
     select,
     staleTime,
     retryOnMount: staleTime !== Infinity,
