@@ -9,6 +9,7 @@ export default {
   httpAdapter: sendThroughRelay,
   keychain,
   locale,
+  maps: null,
   network,
   storage,
 };

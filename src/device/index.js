@@ -4,6 +4,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import extensions from './extensions';
 import keychain from './keychain';
 import locale from './locale';
+import maps from './maps';
 import network from './network';
 
 /** The phone's services, handed to App as its `device` prop. */
@@ -12,6 +13,7 @@ export default {
   httpAdapter: 'xhr',
   keychain,
   locale,
+  maps,
   network,
   storage: createAsyncStorage('joulebook'),
 };

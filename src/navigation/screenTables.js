@@ -14,4 +14,6 @@ export const SERVER_SCREENS = {
 };
 
 /** Rendered only while there is an active car. */
-export const CAR_SCREENS = {};
+export const CAR_SCREENS = {
+  Map: () => require('../screens/Map/MapScreen').default,
+};

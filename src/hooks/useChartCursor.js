@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import createObservable from '../utils/createObservable';
+
+/**
+ * Returns an observable `{ x }` to share between charts and a map. It lives
+ * outside React state, so moving it renders only its subscribers.
+ */
+export default function useChartCursor() {
+  const [cursor] = useState(() => createObservable({ x: null }));
+  return cursor;
+}
