@@ -1,18 +1,15 @@
-import createObservable from '../../src/utils/createObservable';
-
-const STORAGE_KEY = 'standIn.switches';
+import createSavedState from './createSavedState';
 
 // The stand-in device's conditions. They survive a reload, as a phone's would a relaunch.
-const switches = createObservable({
+const switches = createSavedState('standIn.switches', {
   isAirplaneMode: false,
   isDiskFull: false,
   isKeychainLocked: false,
-  ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
+  hasPasscode: true,
+  hasBiometrics: true,
+  isUnlockCancelled: false,
+  isActivityAllowed: true,
 });
-
-switches.subscribe(state =>
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(state)),
-);
 
 export const {
   getState: getSwitches,

@@ -1,19 +1,25 @@
 // Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import biometrics from './biometrics';
 import extensions from './extensions';
 import keychain from './keychain';
+import links from './links';
 import locale from './locale';
 import maps from './maps';
 import network from './network';
+import system from './system';
 
 /** The phone's services, handed to App as its `device` prop. */
 export default {
+  biometrics,
   extensions,
   httpAdapter: 'xhr',
   keychain,
+  links,
   locale,
   maps,
   network,
   storage: createAsyncStorage('joulebook'),
+  system,
 };

@@ -4,7 +4,7 @@ import { SECOND_MS } from '../utils/time';
 import useConnection from './useConnection';
 import useIsForeground from './useIsForeground';
 
-const POLL_INTERVAL_MS = 10 * SECOND_MS;
+export const POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 /**
  * Calls a query's `refetch` every 10 s from start to start; refetchInterval would

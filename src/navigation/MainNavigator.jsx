@@ -3,9 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import UnsavedDataBanner from '../components/layout/UnsavedDataBanner';
+import LockGate from '../components/lock/LockGate';
+import GlanceUpdates from '../components/providers/GlanceUpdates';
 import LiveUpdates from '../components/providers/LiveUpdates';
+import useIncomingLink from '../hooks/useIncomingLink';
 import useSession from '../hooks/useSession';
 import ActiveCarGate from './ActiveCarGate';
+import DeepLinkHandler from './DeepLinkHandler';
 import { CAR_SCREENS, SERVER_SCREENS, SETUP_SCREENS } from './screenTables';
 
 const Stack = createNativeStackNavigator();
@@ -27,6 +31,7 @@ function renderScreens(screens, layout) {
 
 export default function MainNavigator() {
   const session = useSession();
+  const { link, clearLink } = useIncomingLink();
   const { colors, dark } = useTheme();
   const theme = useMemo(
     () => ({
@@ -37,21 +42,39 @@ export default function MainNavigator() {
     [colors, dark],
   );
 
+  const renderStackLayout = ({ children, navigation, state }) => (
+    <>
+      {children}
+      <DeepLinkHandler
+        link={link}
+        onHandled={clearLink}
+        navigation={navigation}
+        routes={state.routes}
+      />
+    </>
+  );
+
   return (
     <>
       {session && <LiveUpdates key={session.key} />}
-      {/* The key discards every screen of the previous server on a switch. */}
-      <NavigationContainer
-        key={session?.server.id}
-        theme={theme}
-        documentTitle={{ enabled: false }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {renderScreens(session ? SERVER_SCREENS : SETUP_SCREENS)}
-          {session && renderScreens(CAR_SCREENS, renderCarLayout)}
-        </Stack.Navigator>
-      </NavigationContainer>
-      <UnsavedDataBanner />
+      <GlanceUpdates />
+      <LockGate>
+        {/* The key discards every screen of the previous server on a switch. */}
+        <NavigationContainer
+          key={session?.server.id}
+          theme={theme}
+          documentTitle={{ enabled: false }}
+        >
+          <Stack.Navigator
+            layout={renderStackLayout}
+            screenOptions={{ headerShown: false }}
+          >
+            {renderScreens(session ? SERVER_SCREENS : SETUP_SCREENS)}
+            {session && renderScreens(CAR_SCREENS, renderCarLayout)}
+          </Stack.Navigator>
+        </NavigationContainer>
+        <UnsavedDataBanner />
+      </LockGate>
     </>
   );
 }

@@ -11,6 +11,7 @@ export const SERVER_SCREENS = {
   Dashboard: () => require('../screens/Dashboard/DashboardScreen').default,
   ServerEditor: SETUP_SCREENS.ServerEditor,
   Servers: () => require('../screens/Servers/ServerListScreen').default,
+  Settings: () => require('../screens/Settings/SettingsScreen').default,
 };
 
 /** Rendered only while there is an active car. */

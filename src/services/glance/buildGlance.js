@@ -1,6 +1,7 @@
 import { UNKNOWN_VALUE } from '../../i18n/createFormatter';
 import { getCarName, getLocationName, getLockState } from '../../i18n/labels';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time';
+import { buildCarLink } from '../carLink';
 
 export const GLANCE_VERSION = 1;
 const STALE_AFTER_MS = 30 * MINUTE_MS;
@@ -15,7 +16,7 @@ export function buildGlanceTemplate({ serverId, car, formatter, t }) {
     serverId,
     carId: car.id,
     carName,
-    deepLink: `joulebook://car/${serverId}/${car.id}`,
+    deepLink: buildCarLink(serverId, car.id),
     staleAfterMs: STALE_AFTER_MS,
     kmPerRangeUnit: 1 / formatter.convertQuantity('longDistance', 1),
     unknown: UNKNOWN_VALUE,
