@@ -1,5 +1,6 @@
 const { parseArgs } = require('util');
-const { startLogger } = require('./logger/startLogger');
+const { createControlsRouter } = require('./controls/createControlsRouter');
+const { startControlledLogger } = require('./controls/startControlledLogger');
 const {
   createDevelopmentBundler,
   createReleaseBundler,
@@ -20,14 +21,18 @@ async function startServers() {
   const bundler = await (options.release
     ? createReleaseBundler([APP_ENTRY_NAME])
     : createDevelopmentBundler());
-  const logger = await startLogger({
+  const logger = await startControlledLogger({
     port: port + 1,
     auth: 'basic',
     driveCount: Number(options.drives),
   });
-  const preview = await startPreview({ port, middlewares: [bundler] });
+  const preview = await startPreview({
+    port,
+    middlewares: [createControlsRouter(logger), bundler],
+  });
 
   console.log(`App              ${preview.url}/`);
+  console.log(`Controls         ${preview.url}/controls`);
   console.log(`Stand-in logger  ${logger.url}`);
   console.log(
     `Test login       Basic, ${TEST_LOGINS.basic.username} / ${TEST_LOGINS.basic.secret}`,

@@ -31,9 +31,12 @@ async function sendUpstream(config, redirectCount = 0) {
   return sendUpstream({ ...config, url: target.href }, redirectCount + 1);
 }
 
+const isOwnOrigin = request =>
+  request.get('origin') === `http://${request.get('host')}`;
+
 /** Sends the request described in the JSON body, since the logger sends no CORS headers. */
 async function relayRequest(request, response) {
-  if (request.get('origin') !== `http://${request.get('host')}`) {
+  if (!isOwnOrigin(request)) {
     response.sendStatus(403);
     return;
   }
@@ -65,4 +68,4 @@ async function relayRequest(request, response) {
   }
 }
 
-module.exports = { relayRequest };
+module.exports = { isOwnOrigin, relayRequest };
