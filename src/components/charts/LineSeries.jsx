@@ -80,8 +80,8 @@ export default function LineSeries({
     <View style={[styles.layer, { width: size.width + 2 * PLOT_BLEED }]}>
       <GiftedLineChart
         {...buildGiftedProps(size)}
-        // The library keeps one path per set in state, and reads it before updating it.
-        key={dataSets.length}
+        // The library keeps its paths in state and does not update them when dataSet changes.
+        key={JSON.stringify([size, dataSets])}
         dataSet={dataSets}
         thickness={2}
         spacing={0}
