@@ -1,11 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import PromptDialog from './PromptDialog';
+import DiscardDialog from './DiscardDialog';
 
 /** Asks before the screen is left while `hasUnsavedChanges` is true. */
 export default function DiscardGuard({ hasUnsavedChanges }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasUnsavedChanges, event =>
@@ -16,11 +14,7 @@ export default function DiscardGuard({ hasUnsavedChanges }) {
     return null;
   }
   return (
-    <PromptDialog
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      isDestructive
+    <DiscardDialog
       onConfirm={() => navigation.dispatch(blockedAction)}
       onDismiss={() => setBlockedAction(null)}
     />

@@ -19,6 +19,7 @@ export default function PromptDialog({
   onDismiss,
   isDestructive = false,
   isBusy = false,
+  isConfirmDisabled = false,
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -55,7 +56,7 @@ export default function PromptDialog({
                   label={confirmLabel}
                   buttonColor={isDestructive ? colors.error : undefined}
                   loading={isBusy}
-                  disabled={isBusy}
+                  disabled={isBusy || isConfirmDisabled}
                   onPress={onConfirm}
                 />
               )}
