@@ -1,5 +1,6 @@
 import AppError from '../utils/AppError';
-import { isQueryError } from './errorKinds';
+import createCostClient from './costClient';
+import { isNoResponseError, isQueryError } from './errorKinds';
 import {
   mapBatteryHealth,
   mapCars,
@@ -44,6 +45,17 @@ function formatDateFilter(timestamp) {
     : new Date(timestamp).toISOString().replace(/\.\d+Z$/, 'Z');
 }
 
+/** A proxy can answer 400 to two Authorization headers, so `token` takes the only one. */
+function replaceAuthorization(headers, token) {
+  const otherHeaders = Object.entries(headers).filter(
+    ([name]) => name.toLowerCase() !== 'authorization',
+  );
+  return {
+    ...Object.fromEntries(otherHeaders),
+    Authorization: `Bearer ${token}`,
+  };
+}
+
 /**
  * Creates the client for one server. Methods resolve with the model in SI units
  * and reject with an AppError. Aborting `signal` cancels every request.
@@ -58,8 +70,11 @@ export default function createLoggerClient({
 }) {
   const sendRequest = createTransport({ baseUrl, adapter });
 
-  async function sendAuthorizedRequest(config, signal) {
-    const headers = await loadAuthHeaders();
+  async function sendAuthorizedRequest(config, signal, token) {
+    const authHeaders = await loadAuthHeaders();
+    const headers = token
+      ? replaceAuthorization(authHeaders, token)
+      : authHeaders;
     return sendRequest({ ...config, headers }, [clientSignal, signal]);
   }
 
@@ -75,12 +90,26 @@ export default function createLoggerClient({
     }
   }
 
+  /** The cost route's 401 concerns its own token, so only a missing response is reported. */
+  async function sendCostRequest(config, { token, signal }) {
+    try {
+      return await sendAuthorizedRequest(config, signal, token);
+    } catch (error) {
+      if (isNoResponseError(error)) {
+        onSettled?.(error);
+      }
+      throw error;
+    }
+  }
+
   async function isTeslaMateWebAddress(signal) {
     const response = await sendAuthorizedRequest({ url: PATHS.root() }, signal);
     return TESLAMATE_PAGE_PATTERN.test(response.data);
   }
 
   return {
+    ...createCostClient(sendCostRequest),
+
     /** Resolves with `{ cars, apiVersion }`. */
     async getCars({ signal } = {}) {
       try {

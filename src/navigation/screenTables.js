@@ -16,5 +16,7 @@ export const SERVER_SCREENS = {
 
 /** Rendered only while there is an active car. */
 export const CAR_SCREENS = {
+  ChargeDetail: () => require('../screens/Charges/ChargeDetailScreen').default,
+  DriveDetail: () => require('../screens/Drives/DriveDetailScreen').default,
   Map: () => require('../screens/Map/MapScreen').default,
 };

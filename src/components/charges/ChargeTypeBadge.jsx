@@ -1,0 +1,10 @@
+import StatusBadge from '../common/StatusBadge';
+
+/** `type` is null for a running charge that has no samples yet. */
+export default function ChargeTypeBadge({ type }) {
+  return (
+    type && (
+      <StatusBadge icon={type === 'DC' ? 'flash' : 'power-plug'} label={type} />
+    )
+  );
+}

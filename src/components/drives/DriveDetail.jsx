@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import useChartCursor from '../../hooks/useChartCursor';
+import useRowDetail from '../../hooks/useRowDetail';
+import { getRouteName } from '../../i18n/labels';
+import PanelSkeleton from '../common/PanelSkeleton';
+import DetailFrame from '../details/DetailFrame';
+import DetailNotice from '../details/DetailNotice';
+import PanelRow from '../details/PanelRow';
+import { hasPosition } from '../map/mapGeometry';
+import DriveCharts from './DriveCharts';
+import DriveMap, { DRIVE_MAP_HEIGHT } from './DriveMap';
+import DriveSummary from './DriveSummary';
+
+export default function DriveDetail({ row: openedRow, hasBackButton = true }) {
+  const { t } = useTranslation();
+  const cursor = useChartCursor();
+  const { row, points, error, refresh } = useRowDetail('drives', openedRow);
+  const isLoading = !points && !error;
+
+  return (
+    <DetailFrame
+      title={getRouteName(t, row)}
+      row={row}
+      hasBackButton={hasBackButton}
+    >
+      <PanelRow>
+        {isLoading && <PanelSkeleton height={DRIVE_MAP_HEIGHT} />}
+        {points?.some(hasPosition) && (
+          <DriveMap row={row} points={points} cursor={cursor} />
+        )}
+        <DriveSummary row={row} />
+      </PanelRow>
+      <DetailNotice
+        points={points}
+        error={error}
+        emptyMessage={t('details.drive.noPoints')}
+        onRetry={refresh}
+      />
+      {isLoading && <PanelSkeleton count={2} height={220} />}
+      {points?.length > 0 && <DriveCharts points={points} cursor={cursor} />}
+    </DetailFrame>
+  );
+}
