@@ -101,5 +101,6 @@ module.exports = {
       },
     },
     { files: ['dev/**', 'test/**'], env: { node: true, browser: true } },
+    { files: ['*.test.jsx'], env: { jest: true } },
   ],
 };

@@ -143,6 +143,8 @@ export function mapStatus(data, { carId, fetchedAt }) {
   const ratedRangeKm = readNonZero(readKm(battery?.rated_battery_range));
   const readLevel = hasAwakeData || ratedRangeKm ? readNumber : readNonZero;
   const versions = status.car_versions;
+  // Servers too old to name a pressure unit also leave the speed in km/h.
+  const readSpeed = data.units.unit_of_pressure ? readKm : readNumber;
 
   return {
     carId,
@@ -170,7 +172,7 @@ export function mapStatus(data, { carId, fetchedAt }) {
         ? null
         : mapOpenings(carStatus),
     odometerKm: readNonZero(readKm(status.odometer)),
-    speedKmh: readKm(driving?.speed),
+    speedKmh: readSpeed(driving?.speed),
     powerKw: readNumber(driving?.power),
     activeRoute: mapActiveRoute(driving?.active_route, readKm),
     tyres: mapTyres(status.tpms_details, readBar),
