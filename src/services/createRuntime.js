@@ -23,8 +23,8 @@ export default async function createRuntime(device) {
   });
   const sessions = createSessionManager({ store, device, queryClient });
 
-  function close() {
-    sessions.state.getState().session?.close();
+  async function close() {
+    await sessions.state.getState().session?.close();
     queryClient.clear();
   }
 
