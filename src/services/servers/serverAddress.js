@@ -54,6 +54,10 @@ export function findAddressProblem(input) {
   if (url.protocol !== 'http:' && url.protocol !== 'https:') {
     return 'urlScheme';
   }
+  // The polyfill does not apply IDNA, so "example。com" would pass as a one-label LAN name.
+  if (/[^\x20-\x7e]/.test(url.hostname)) {
+    return 'urlInternational';
+  }
   if (url.hostname.replace(/\.$/, '') === HOSTED_DOMAIN) {
     return 'urlFleetProxy';
   }

@@ -80,6 +80,19 @@ function createAppDriver(page) {
     setSwitches: switches =>
       page.evaluate(values => window.standIn.setSwitches(values), switches),
 
+    /** react-native-web derives AppState from the page's visibility. */
+    setForeground: isForeground =>
+      page.evaluate(
+        value => {
+          Object.defineProperty(document, 'visibilityState', {
+            value,
+            configurable: true,
+          });
+          document.dispatchEvent(new Event('visibilitychange'));
+        },
+        isForeground ? 'visible' : 'hidden',
+      ),
+
     /** Resolves with every stored text by key. */
     readStorage: () =>
       page.evaluate(async () => {

@@ -1,0 +1,86 @@
+import createFormatter from '../../src/i18n/createFormatter';
+import createI18n from '../../src/i18n/createI18n';
+
+const METRIC = {
+  distanceUnit: 'km',
+  tempUnit: 'C',
+  pressureUnit: 'bar',
+  currency: '€',
+};
+const IMPERIAL = {
+  distanceUnit: 'mi',
+  tempUnit: 'F',
+  pressureUnit: 'psi',
+  currency: '$',
+};
+
+function buildFormatter(settings, localeFields) {
+  const locale = {
+    languageTags: ['en-US'],
+    currencyCode: 'USD',
+    uses24HourClock: true,
+    ...localeFields,
+  };
+  return createFormatter({
+    settings,
+    locale,
+    i18n: createI18n(locale.languageTags),
+  });
+}
+
+test.each([
+  ['distance', 12, '12.0 km', '7.5 mi'],
+  ['longDistance', 100, '100 km', '62 mi'],
+  ['speed', 96.56, '97 km/h', '60 mph'],
+  ['efficiency', 150, '150 Wh/km', '241 Wh/mi'],
+  ['elevation', 1000, '1,000 m', '3,281 ft'],
+  ['temperature', 20, '20 °C', '68 °F'],
+  ['temperature', -0.2, '0 °C', '32 °F'],
+  ['pressure', 2.9, '2.9 bar', '42 psi'],
+  ['energy', -1.84, '−1.8 kWh', '−1.8 kWh'],
+  ['percent', 61, '61%', '61%'],
+  ['money', 0.3, '€0.30', '$0.30'],
+  ['money', -2, '−€2.00', '−$2.00'],
+  ['money', null, '—', '—'],
+  ['efficiency', NaN, '—', '—'],
+])('%s %d is %s or %s', (kind, siValue, metricText, imperialText) => {
+  expect(buildFormatter(METRIC).formatQuantity(kind, siValue)).toBe(metricText);
+  expect(buildFormatter(IMPERIAL).formatQuantity(kind, siValue)).toBe(
+    imperialText,
+  );
+});
+
+test.each([
+  [0, '0 min'],
+  [59.6, '1 h'],
+  [90, '1 h 30 min'],
+  [3018, '2 d 2 h'],
+])('a duration of %d minutes is %s', (durationMin, expectedText) => {
+  expect(buildFormatter(METRIC).formatQuantity('duration', durationMin)).toBe(
+    expectedText,
+  );
+});
+
+test('a currency code is separated from the amount', () => {
+  expect(
+    buildFormatter({ ...METRIC, currency: 'CHF' }).formatQuantity('money', 12),
+  ).toBe('CHF 12.00');
+});
+
+test("the currency defaults to the device's region", () => {
+  const formatter = buildFormatter(
+    { ...METRIC, currency: null },
+    { languageTags: ['en-GB'], currencyCode: 'GBP' },
+  );
+  expect(formatter.formatQuantity('money', 12)).toBe('£12.00');
+});
+
+test('a date range names its last included day', () => {
+  const range = {
+    from: new Date(2026, 0, 1).getTime(),
+    to: new Date(2026, 1, 1).getTime(),
+  };
+  expect(buildFormatter(METRIC).formatDateRange(range)).toBe(
+    'Jan 1, 2026 – Jan 31, 2026',
+  );
+});
