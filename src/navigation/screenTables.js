@@ -17,6 +17,8 @@ export const SERVER_SCREENS = {
 /** Rendered only while there is an active car. */
 export const CAR_SCREENS = {
   ChargeDetail: () => require('../screens/Charges/ChargeDetailScreen').default,
+  Charges: () => require('../screens/Charges/ChargeListScreen').default,
   DriveDetail: () => require('../screens/Drives/DriveDetailScreen').default,
+  Drives: () => require('../screens/Drives/DriveListScreen').default,
   Map: () => require('../screens/Map/MapScreen').default,
 };
