@@ -21,4 +21,15 @@ export const CAR_SCREENS = {
   DriveDetail: () => require('../screens/Drives/DriveDetailScreen').default,
   Drives: () => require('../screens/Drives/DriveListScreen').default,
   Map: () => require('../screens/Map/MapScreen').default,
+  Statistics: () => require('../screens/Statistics/StatisticsScreen').default,
+  BatteryHealth: () =>
+    require('../screens/Statistics/BatteryHealthScreen').default,
+  EfficiencyBands: () =>
+    require('../screens/Statistics/EfficiencyBandsScreen').default,
+  ParkedDrain: () => require('../screens/Statistics/ParkedDrainScreen').default,
+  ChargingBreakdown: () =>
+    require('../screens/Statistics/ChargingBreakdownScreen').default,
+  Records: () => require('../screens/Statistics/RecordsScreen').default,
+  SoftwareHistory: () =>
+    require('../screens/Statistics/SoftwareHistoryScreen').default,
 };
