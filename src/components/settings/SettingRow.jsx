@@ -21,5 +21,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
     minHeight: MIN_TOUCH_SIZE,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
 });

@@ -4,11 +4,11 @@ import { useSelector } from 'react-redux';
 import useGlanceService from '../../hooks/useGlanceService';
 import useLiveActivityToggle from '../../hooks/useLiveActivityToggle';
 import useObservable from '../../hooks/useObservable';
-import { describeError } from '../../i18n/labels';
 import {
   selectSettings,
   selectWidgetServer,
 } from '../../store/slices/settingsSlice';
+import ErrorNotice from '../common/ErrorNotice';
 import SettingNote from './SettingNote';
 import SettingsSection from './SettingsSection';
 import SwitchRow from './SwitchRow';
@@ -23,20 +23,18 @@ export default function WidgetSection() {
   const { t } = useTranslation();
   const { liveActivity } = useSelector(selectSettings);
   const server = useSelector(selectWidgetServer);
-  const { readError, syncError } = useObservable(useGlanceService().state);
+  const service = useGlanceService();
+  const { readError, syncError } = useObservable(service.state);
   const toggle = useLiveActivityToggle();
 
   return (
     <SettingsSection icon="widgets" title={t('settings.widgets.title')}>
       <WidgetCarPicker />
-      {readError && (
-        <SettingNote isError>
-          {t(
-            'settings.widgets.readFailed',
-            describeError(t, readError, server?.host),
-          )}
-        </SettingNote>
-      )}
+      <ErrorNotice
+        error={readError}
+        host={server?.host}
+        onRetry={service.refreshStatus}
+      />
       {syncError && (
         <SettingNote isError>{t('settings.widgets.syncFailed')}</SettingNote>
       )}
