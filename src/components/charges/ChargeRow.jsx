@@ -16,11 +16,7 @@ function ChargeRow({ row, isSelected, onPress }) {
       title={getPlaceName(t, row.address)}
       timeText={formatDate('time', row.startAt)}
       leadingFigure={formatQuantity('energy', row.addedKwh)}
-      figures={[
-        levelsText,
-        row.type,
-        formatQuantity('duration', row.durationMin),
-      ]}
+      figures={[levelsText, row.type]}
       trailingFigure={
         isRunning
           ? t('history.charges.inProgress')

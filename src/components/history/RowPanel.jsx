@@ -37,13 +37,24 @@ export default function RowPanel({
           </Typography>
         </View>
         <View style={styles.figureLine}>
-          <Typography variant="label">{leadingFigure}</Typography>
+          <Typography variant="label" style={styles.figure}>
+            {leadingFigure}
+          </Typography>
           {figures.map((figure, index) => (
-            <Typography key={index} variant="caption" color="muted">
+            <Typography
+              key={index}
+              variant="caption"
+              color="muted"
+              style={styles.figure}
+            >
               {figure}
             </Typography>
           ))}
-          <Typography variant="caption" color="primary">
+          <Typography
+            variant="caption"
+            color="primary"
+            style={styles.trailingFigure}
+          >
             {trailingFigure}
           </Typography>
         </View>
@@ -68,6 +79,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 8,
+    columnGap: 4,
   },
+  // Minimum widths line the figures up in columns from row to row.
+  figure: { minWidth: '21%' },
+  trailingFigure: { minWidth: '26%', textAlign: 'right' },
 });
