@@ -6,6 +6,7 @@ import useConnection from './useConnection';
 import { getHistoryQueryKey } from './useHistoryQuery';
 import useIsForeground from './useIsForeground';
 import useSession from './useSession';
+import useToday from './useToday';
 
 /**
  * Changes whenever a drive or charge may have ended. The odometer covers a drive
@@ -32,12 +33,14 @@ export default function useHistorySync(car) {
   const { hasNetwork, error } = useConnection();
   const activityMarker = useCarStatus(car.id, selectActivityMarker).data;
   const canSync = isForeground && hasNetwork && !error;
+  const today = useToday();
 
+  // `today` is a dependency because a day's totals are unknown until a sync has read it.
   useEffect(() => {
     if (canSync) {
       history.sync();
     }
-  }, [history, canSync]);
+  }, [history, canSync, today]);
 
   useEffect(() => {
     if (activityMarker) {

@@ -21,6 +21,8 @@ export function createEmptyIndex() {
     checkpoint: null,
     // `{ startedAt, timeZone }` of the latest read of the whole history.
     fullRead: null,
+    // When the recent window was last read, which precedes the end of a long sync.
+    recentReadAt: null,
     syncedAt: null,
   };
 }

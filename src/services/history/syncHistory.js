@@ -131,6 +131,7 @@ export default async function syncHistory({
     },
     {
       ignoresDateFilters: drives.ignoresDateFilters,
+      recentReadAt: now,
       unreadWindows: skippedWindow
         ? addWindow(unreadWindows, skippedWindow)
         : unreadWindows,
