@@ -18,6 +18,8 @@ export const SERVER_SCREENS = {
 export const CAR_SCREENS = {
   ChargeDetail: () => require('../screens/Charges/ChargeDetailScreen').default,
   Charges: () => require('../screens/Charges/ChargeListScreen').default,
+  DashboardEditor: () =>
+    require('../screens/Dashboard/DashboardEditorScreen').default,
   DriveDetail: () => require('../screens/Drives/DriveDetailScreen').default,
   Drives: () => require('../screens/Drives/DriveListScreen').default,
   Map: () => require('../screens/Map/MapScreen').default,

@@ -1,26 +1,57 @@
-import useCarStatus, { omitTimestamps } from '../../hooks/useCarStatus';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import useConnection from '../../hooks/useConnection';
+import useDashboardStatus from '../../hooks/useDashboardStatus';
+import useSavedLayout from '../../hooks/useSavedLayout';
+import ActionButton from '../common/ActionButton';
+import EmptyMessage from '../common/EmptyMessage';
 import PanelSkeleton from '../common/PanelSkeleton';
 import ServerErrorNotice from '../common/ServerErrorNotice';
+import { buildGridSections, getColumnCount } from './gridLayout';
+import GridSection from './GridSection';
+import resolveLayout from './resolveLayout';
 import { TILES } from './tileTable';
 
-export default function TileGrid({ car }) {
-  const { data: status, error, refetch } = useCarStatus(car.id, omitTimestamps);
+export default function TileGrid({ carId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, error, refetch } = useDashboardStatus(carId);
   const { hasNetwork } = useConnection();
-  if (!status && !error) {
+  const { savedTiles } = useSavedLayout(carId);
+  const columnCount = getColumnCount(useWindowDimensions());
+  const visibleTiles = resolveLayout(TILES, savedTiles)
+    .filter(tile => tile.visible)
+    .map(({ type }) => ({ type, ...TILES[type] }));
+  const isEmpty = visibleTiles.length === 0;
+
+  if (!status && !error && !isEmpty) {
     return <PanelSkeleton count={3} height={148} />;
   }
-  const tiles = Object.entries(TILES).filter(
-    ([, tile]) => status || !tile.needsStatus,
+  const sections = buildGridSections(
+    visibleTiles.filter(tile => status || !tile.needsStatus),
+    columnCount,
   );
   return (
     <>
       {(hasNetwork || !status) && (
         <ServerErrorNotice error={error} onRetry={refetch} />
       )}
-      {tiles.map(([type, { Component }]) => (
-        <Component key={type} car={car} status={status} />
+      {sections.map((stacks, index) => (
+        <GridSection key={index} stacks={stacks} status={status} />
       ))}
+      {isEmpty && (
+        <EmptyMessage
+          icon="view-dashboard-outline"
+          title={t('dashboard.empty.title')}
+          message={t('dashboard.empty.message')}
+        >
+          <ActionButton
+            label={t('dashboard.empty.action')}
+            onPress={() => navigation.navigate('DashboardEditor')}
+          />
+        </EmptyMessage>
+      )}
     </>
   );
 }

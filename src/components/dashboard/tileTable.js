@@ -1,15 +1,47 @@
 import BatteryTile from './tiles/BatteryTile';
+import ChargingTile from './tiles/ChargingTile';
+import ClimateTile from './tiles/ClimateTile';
+import ConsumptionTile from './tiles/ConsumptionTile';
+import MapTile from './tiles/MapTile';
+import OpeningsTile from './tiles/OpeningsTile';
+import RouteTile from './tiles/RouteTile';
+import SecurityTile from './tiles/SecurityTile';
+import SinceChargeTile from './tiles/SinceChargeTile';
+import SoftwareTile from './tiles/SoftwareTile';
+import TodayTile from './tiles/TodayTile';
+import TyresTile from './tiles/TyresTile';
+import WeekTile from './tiles/WeekTile';
+
+const WIDE = { span: 2 };
+// Spans two rows when it starts a row and other tiles fit beside it.
+const TALL = { isTall: true };
+// Reads only the history, so it is shown without a status.
+const HISTORY = { needsStatus: false };
+const HIDDEN = { isHiddenByDefault: true };
+
+function defineTile(Component, icon, ...options) {
+  return Object.assign(
+    { Component, icon, span: 1, needsStatus: true },
+    ...options,
+  );
+}
 
 /**
- * Every tile, in default order. `span` is its width in columns. A tile receives
- * the props `{ car, status }`; with `needsStatus` it is left out until there is one.
+ * Every tile, in default order. A tile receives the props `{ icon, title, status }`;
+ * its title is the translation `dashboard.tiles.<type>`.
  */
 export const TILES = {
-  battery: {
-    Component: BatteryTile,
-    icon: 'battery-high',
-    span: 2,
-    needsStatus: true,
-    visible: true,
-  },
+  battery: defineTile(BatteryTile, 'battery-high', WIDE),
+  charging: defineTile(ChargingTile, 'ev-plug-type2'),
+  climate: defineTile(ClimateTile, 'thermometer'),
+  map: defineTile(MapTile, 'map-marker', WIDE, TALL),
+  security: defineTile(SecurityTile, 'lock'),
+  today: defineTile(TodayTile, 'calendar-today', HISTORY),
+  consumption: defineTile(ConsumptionTile, 'leaf', HISTORY),
+  sinceCharge: defineTile(SinceChargeTile, 'battery-clock', HISTORY, HIDDEN),
+  week: defineTile(WeekTile, 'chart-bar', WIDE, TALL, HISTORY, HIDDEN),
+  route: defineTile(RouteTile, 'navigation-variant', WIDE, HIDDEN),
+  tyres: defineTile(TyresTile, 'tire', WIDE, HIDDEN),
+  openings: defineTile(OpeningsTile, 'car-door', HIDDEN),
+  software: defineTile(SoftwareTile, 'update', HIDDEN),
 };

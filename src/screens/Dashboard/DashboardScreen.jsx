@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import EmptyMessage from '../../components/common/EmptyMessage';
 import PanelSkeleton from '../../components/common/PanelSkeleton';
 import ServerErrorNotice from '../../components/common/ServerErrorNotice';
@@ -20,13 +21,14 @@ export default function DashboardScreen() {
   const { t } = useTranslation();
   const { cars, error } = useCars();
   const car = useActiveCar();
-  const cacheError = useObservable(useSession().cacheStatus).error;
+  const session = useSession();
+  const cacheError = useObservable(session.cacheStatus).error;
   const { refresh, isRefreshing } = useRefresh();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
 
   function renderContent() {
     if (car) {
-      return <TileGrid key={car.id} car={car} />;
+      return <TileGrid key={`${session.key}/${car.id}`} carId={car.id} />;
     }
     if (error) {
       return <ServerErrorNotice error={error} onRetry={refresh} />;
@@ -52,15 +54,17 @@ export default function DashboardScreen() {
           onSwitchServer={() => setIsSwitcherOpen(true)}
           onRefresh={refresh}
         />
-        <ScrollBody
-          contentContainerStyle={styles.content}
-          refreshControl={
-            <PullToRefresh isRefreshing={isRefreshing} onRefresh={refresh} />
-          }
-        >
-          <ServerErrorNotice error={cacheError} />
-          {renderContent()}
-        </ScrollBody>
+        <SafeAreaView edges={['left', 'right']} style={styles.body}>
+          <ScrollBody
+            contentContainerStyle={styles.content}
+            refreshControl={
+              <PullToRefresh isRefreshing={isRefreshing} onRefresh={refresh} />
+            }
+          >
+            <ServerErrorNotice error={cacheError} />
+            {renderContent()}
+          </ScrollBody>
+        </SafeAreaView>
       </View>
       {isSwitcherOpen && (
         <ServerSwitcher onClose={() => setIsSwitcherOpen(false)} />
@@ -72,6 +76,7 @@ export default function DashboardScreen() {
 const styles = StyleSheet.create({
   // Its own stacking context, so that the header's zIndex stays below the sheet.
   screen: { flex: 1, zIndex: 0 },
+  body: { flex: 1 },
   content: {
     alignSelf: 'center',
     width: '100%',
