@@ -1,8 +1,8 @@
 import { greatest, groups, least, sort } from 'd3-array';
-import { HOUR_MS } from '../utils/time';
 import { KM_PER_MILE, convertFahrenheitToCelsius } from '../utils/units';
 import { estimateCurrentFullRange } from './batteryHealth';
 import { getCoveredRange } from './coverage';
+import { calculateAverageSpeed } from './driveProfile';
 import { calculateAverageEfficiency, sumDrives } from './totals';
 
 export const MIN_BAND_DISTANCE_KM = 50;
@@ -17,11 +17,6 @@ const BAND_SCALES = {
   km: { origin: 0, width: 20 },
   mi: { origin: 0, width: 10 * KM_PER_MILE },
 };
-
-/** Uses the timestamps, because `durationMin` is rounded to whole minutes. */
-function calculateAverageSpeed({ distanceKm, startAt, endAt }) {
-  return endAt > startAt ? distanceKm / ((endAt - startAt) / HOUR_MS) : null;
-}
 
 const FACTORS = {
   temperature: {

@@ -1,4 +1,5 @@
 import { groups } from 'd3-array';
+import { getCalendarRange } from '../utils/calendar';
 import { DAY_MS } from '../utils/time';
 import { calculateAverageEfficiency, sumTotals } from './totals';
 
@@ -31,7 +32,7 @@ function buildTrend(days, interval) {
   const getBucketKey = BUCKET_KEY_GETTERS[interval];
   const points = groups(days, ({ day }) => getBucketKey(day))
     .map(([, bucket]) => ({
-      startAt: Date.parse(`${bucket[0].day}T00:00:00`),
+      startAt: getCalendarRange(bucket[0].day, 'day').from,
       efficiencyWhKm: calculateAverageEfficiency(sumTotals(bucket)),
     }))
     .filter(point => point.efficiencyWhKm !== null);

@@ -20,7 +20,7 @@ export default function InsightLinks() {
     formatQuantity('percent', calculateHealthPercent(health, newCapacityKwh));
 
   return (
-    <Columns minWidth={280}>
+    <Columns minWidth={320}>
       {Object.entries(INSIGHTS).map(([name, { screen, icon }]) => (
         <LinkRow
           key={name}

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import useFormatter from '../../hooks/useFormatter';
 import { getCalendarRange } from '../../utils/calendar';
 import Figure from '../common/Figure';
 import Typography from '../common/Typography';
 import { METRICS } from './metricTable';
 
+const MIN_CELL_WIDTH = 76;
+
 /** Shows one result of compareMonth. With `hasHeader`, the compared months are named above it. */
 export default function MonthComparisonRow({ metric, comparison, hasHeader }) {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatter();
+  const cellWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
   const { quantity } = METRICS[metric];
 
   function formatChange(changePercent) {
@@ -48,21 +51,29 @@ export default function MonthComparisonRow({ metric, comparison, hasHeader }) {
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.figure}>
+      <View accessible style={[styles.figure, { flexBasis: cellWidth }]}>
         <Figure kind={quantity} value={comparison.value} variant="subtitle" />
         <Typography variant="caption" color="muted">
           {t(`statistics.month.${metric}`)}
         </Typography>
       </View>
-      {renderBaseline(comparison.previousMonth)}
-      {renderBaseline(comparison.previousYear)}
+      <View style={[styles.baselines, { flexBasis: 2 * cellWidth }]}>
+        {renderBaseline(comparison.previousMonth)}
+        {renderBaseline(comparison.previousYear)}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
-  figure: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: 4,
+  },
+  figure: { flexGrow: 1 },
+  baselines: { flexDirection: 'row', flexGrow: 2, flexShrink: 1, gap: 4 },
   baseline: { flex: 1, alignItems: 'flex-end' },
   header: { marginBottom: 8, textAlign: 'right' },
   value: { textAlign: 'right' },

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { compareMonth } from '../../analytics/monthlyTotals';
 import useFormatter from '../../hooks/useFormatter';
+import useSyncStatus from '../../hooks/useSyncStatus';
 import { getCalendarRange, isInRange } from '../../utils/calendar';
 import ActionButton from '../common/ActionButton';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';
 import Columns from './Columns';
 import MonthComparisonRow from './MonthComparisonRow';
+import PartialLabel from './PartialLabel';
 import Stepper from './Stepper';
 import { METRICS } from './metricTable';
 
@@ -16,6 +18,7 @@ import { METRICS } from './metricTable';
 export default function MonthPanel({ months, index, onSelect }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { isComplete } = useSyncStatus();
   const navigation = useNavigation();
   const { month, driveCount, chargeCount, unpricedCount } = months[index];
   const range = getCalendarRange(month, 'month');
@@ -41,6 +44,7 @@ export default function MonthPanel({ months, index, onSelect }) {
             ? t('statistics.month.soFar', { month: monthName })
             : monthName}
         </Typography>
+        {!isComplete && <PartialLabel />}
       </Stepper>
       {Object.keys(METRICS).map((metric, rowIndex) => (
         <MonthComparisonRow

@@ -92,6 +92,6 @@ export default function MonthlyChart({ months, index, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, justifyContent: 'space-between', paddingTop: 8 },
+  panel: { flexGrow: 1, justifyContent: 'space-between' },
   pager: { marginTop: 0 },
 });

@@ -69,18 +69,13 @@ export default function TrendChart({ months }) {
   );
 
   return (
-    <ChartPanel
-      title={t('statistics.trend.title')}
-      controls={controls}
-      style={styles.panel}
-    >
+    <ChartPanel title={t('statistics.trend.title')} controls={controls}>
       {renderTrend()}
     </ChartPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: 8 },
   caption: { marginTop: 4 },
   emptyMessage: { textAlign: 'center', paddingVertical: 32 },
 });
