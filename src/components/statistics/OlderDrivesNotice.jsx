@@ -3,9 +3,8 @@ import useConnection from '../../hooks/useConnection';
 import useFormatter from '../../hooks/useFormatter';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import Notice from '../common/Notice';
-import MissingDatesNotice from '../history/MissingDatesNotice';
 
-/** Names the dates that `rowsQuery` (from useInsightRows) lacks, and offers to fetch them. */
+/** Names the dates that `rowsQuery` (from useInsightRows) lacks, and offers to fetch them when online. */
 export default function OlderDrivesNotice({ rowsQuery }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
@@ -20,9 +19,10 @@ export default function OlderDrivesNotice({ rowsQuery }) {
   if (rowsQuery.isLoadingOlderDrives) {
     return <Notice title={t('statistics.olderDrives.loading')} />;
   }
-  if (isOffline) {
-    return <MissingDatesNotice ranges={missingRanges} />;
-  }
+  const includeAction = {
+    label: t('statistics.olderDrives.include'),
+    onPress: rowsQuery.loadOlderDrives,
+  };
   const hasFailed = rowsQuery.hasRequestedOlderDrives;
   return (
     <Notice
@@ -31,12 +31,7 @@ export default function OlderDrivesNotice({ rowsQuery }) {
       message={t('statistics.olderDrives.excluded', {
         dates: missingRanges.map(formatDateRange).join('; '),
       })}
-      actions={[
-        {
-          label: t('statistics.olderDrives.include'),
-          onPress: rowsQuery.loadOlderDrives,
-        },
-      ]}
+      actions={isOffline ? [] : [includeAction]}
     />
   );
 }
