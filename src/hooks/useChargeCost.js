@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import {
-  buildCostPageUrl,
   createCostWriter,
   probeCostAccess,
   saveCostToken,
 } from '../services/chargeCost';
+import buildCostPageUrl from '../services/costPageUrl';
 import { MINUTE_MS } from '../utils/time';
 import useCachedQuery, { getServerQueryKey } from './useCachedQuery';
 import useConnection from './useConnection';

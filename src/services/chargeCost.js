@@ -1,4 +1,3 @@
-import { URL } from 'react-native-url-polyfill';
 import { v4 as createUuid } from 'uuid';
 import { MINUTE_MS } from '../utils/time';
 import { readServerSecret, writeServerSecret } from './credentials';
@@ -64,13 +63,4 @@ export function createCostWriter(context, charge) {
     await context.session.client.setChargeCost(charge, request, { token });
     unconfirmedRequest = null;
   };
-}
-
-/** Returns TeslaMate's cost page for `chargeId`, or null unless `teslaMateUrl` is http or https. */
-export function buildCostPageUrl(teslaMateUrl, chargeId) {
-  const url = teslaMateUrl && URL.parse(teslaMateUrl);
-  if (!url || !['http:', 'https:'].includes(url.protocol)) {
-    return null;
-  }
-  return `${url.origin}${url.pathname.replace(/\/+$/, '')}/charge-cost/${chargeId}`;
 }

@@ -56,7 +56,10 @@ export default function ChartFrame({
         </View>
         {readout}
       </View>
-      <View style={[styles.plot, { height, marginLeft: yAxisWidth }]}>
+      <View
+        testID="chart-plot"
+        style={[styles.plot, { height, marginLeft: yAxisWidth }]}
+      >
         {plotSize && (
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
             {yAxis.ticks.map(({ ratio, label }) => (

@@ -26,10 +26,11 @@ export default function SpeedLegend({ speedScale }) {
 }
 
 const styles = StyleSheet.create({
+  // The bottom corners hold the map provider's logo and legal link.
   legend: {
     position: 'absolute',
-    right: 12,
-    bottom: 8,
+    top: 12,
+    left: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

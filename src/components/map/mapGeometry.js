@@ -4,7 +4,7 @@ import clamp from '../../utils/clamp';
 const EQUATOR_LENGTH_M = 40075017;
 const MAX_MERCATOR_LATITUDE = 85;
 const MIN_SPAN_DEGREES = 0.004;
-const FIT_PADDING = 44;
+const FIT_PADDING = 48;
 const REGION_MARGIN_FACTOR = 1.5;
 const TARGET_SCALE_BAR_WIDTH = 48;
 // Pixels across the whole world: from a hemisphere down to a parking space.
