@@ -178,6 +178,20 @@ test('a vertical drag on a chart scrolls the page', async ({
   await expect
     .poll(async () => (await chart.boundingBox()).y)
     .toBeLessThan(initialBox.y);
+});
+
+test('the cursor shows only while the mouse is over a chart', async ({
+  app,
+  detail,
+  logger,
+  page,
+}) => {
+  await openDrive({ app, detail, logger });
+
+  await detail.getChart('Speed').hover();
+  await expect(page.getByTestId('map-pin-cursor')).toBeVisible();
+
+  await page.mouse.move(0, 0, { steps: 2 });
   await expect(page.getByTestId('map-pin-cursor')).toBeHidden();
 });
 

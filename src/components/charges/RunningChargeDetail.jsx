@@ -8,6 +8,7 @@ import PanelSkeleton from '../common/PanelSkeleton';
 import StatusBadge from '../common/StatusBadge';
 import DetailFrame from '../details/DetailFrame';
 import DetailNotice from '../details/DetailNotice';
+import PanelRow from '../details/PanelRow';
 import ChargeCharts from './ChargeCharts';
 import ChargeSummary from './ChargeSummary';
 import ChargeTypeBadge from './ChargeTypeBadge';
@@ -51,7 +52,9 @@ export default function RunningChargeDetail({ row: openedRow, hasBackButton }) {
       hasBackButton={hasBackButton}
       badges={badges}
     >
-      <ChargeSummary row={row} currentPowerKw={points?.at(-1)?.powerKw} />
+      <PanelRow>
+        <ChargeSummary row={row} currentPowerKw={points?.at(-1)?.powerKw} />
+      </PanelRow>
       {hasEnded && (
         <Notice
           title={t('details.charge.ended.title')}

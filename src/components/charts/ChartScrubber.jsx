@@ -60,35 +60,35 @@ export default function ChartScrubber({
     .onStart(event => onTap(event.x));
   const hover = Gesture.Hover()
     .runOnJS(true)
-    .onBegin(
-      event => event.pointerType !== PointerType.TOUCH && onScrub(event.x),
-    )
     .onUpdate(
       event => event.pointerType !== PointerType.TOUCH && onScrub(event.x),
     )
     .onFinalize(event => event.pointerType !== PointerType.TOUCH && onClear());
 
   return (
-    <GestureDetector
-      gesture={Gesture.Simultaneous(hover, Gesture.Race(pan, tap))}
-      touchAction="pan-y"
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(valueRatio * 100)}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={event =>
+        actionHandlers[event.nativeEvent.actionName]?.()
+      }
+      onKeyDown={handleKeyDown}
+      style={StyleSheet.absoluteFill}
     >
-      <View
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(valueRatio * 100)}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={event =>
-          actionHandlers[event.nativeEvent.actionName]?.()
-        }
-        onKeyDown={handleKeyDown}
-        style={StyleSheet.absoluteFill}
-      />
-    </GestureDetector>
+      {/* Inside the focused view, because a tap handler on it takes Enter for a tap on its centre. */}
+      <GestureDetector
+        gesture={Gesture.Simultaneous(hover, Gesture.Race(pan, tap))}
+        touchAction="pan-y"
+      >
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+    </View>
   );
 }

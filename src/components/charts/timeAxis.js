@@ -46,10 +46,9 @@ const INTERVALS = TIME_UNITS.flatMap(({ steps, ...timeUnit }) =>
 
 /** The counterpart of buildValueAxis for timestamps, with ticks at round local times. */
 export default function buildTimeAxis({ domain, tickCount, formatter }) {
-  const [from, to] =
-    domain[0] === domain[1]
-      ? [domain[0] - MINUTE_MS, domain[1] + MINUTE_MS]
-      : domain;
+  const from = domain[0];
+  // A span of one minute always holds a tick.
+  const to = Math.max(domain[1], from + MINUTE_MS);
   const getRatio = timestamp => (timestamp - from) / (to - from);
   const { unit, parentUnit, step, dateStyle } =
     INTERVALS.find(
