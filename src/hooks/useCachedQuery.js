@@ -1,8 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import useSession from './useSession';
 
 /** Queries under this key are refetched by a pull to refresh. */
 export const getServerQueryKey = session => [session.key, 'server'];
+
+/** A query without data clears its error during each poll, which would make the notice flicker. */
+function useLatestError({ error, errorUpdatedAt, data }) {
+  const [previousError, setPreviousError] = useState(null);
+  if (error && error !== previousError) {
+    setPreviousError(error);
+  }
+  return (
+    error ?? (errorUpdatedAt > 0 && data === undefined ? previousError : null)
+  );
+}
 
 /**
  * A server read whose last result is stored in the cache under `name`, so that
@@ -37,10 +49,11 @@ export default function useCachedQuery({
     select: data => (data && select ? select(data) : data),
     staleTime: Infinity,
   });
+  const error = useLatestError(serverQuery);
 
   return {
     data: serverQuery.data ?? storageQuery.data ?? null,
-    error: storageQuery.isPending ? null : serverQuery.error,
+    error: storageQuery.isPending ? null : error,
     refetch: serverQuery.refetch,
   };
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import useCarStatus, { omitTimestamps } from '../../hooks/useCarStatus';
 import useConnection from '../../hooks/useConnection';
-import useDashboardStatus from '../../hooks/useDashboardStatus';
 import useSavedLayout from '../../hooks/useSavedLayout';
 import ActionButton from '../common/ActionButton';
 import EmptyMessage from '../common/EmptyMessage';
@@ -16,7 +16,7 @@ import { TILES } from './tileTable';
 export default function TileGrid({ carId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, error, refetch } = useDashboardStatus(carId);
+  const { data: status, error, refetch } = useCarStatus(carId, omitTimestamps);
   const { hasNetwork } = useConnection();
   const { savedTiles } = useSavedLayout(carId);
   const columnCount = getColumnCount(useWindowDimensions());
