@@ -5,6 +5,7 @@ import links from './links';
 import locale from './locale';
 import network from './network';
 import sendThroughRelay from './relayAdapter';
+import share from './share';
 import storage from './storage';
 import system from './system';
 
@@ -18,6 +19,7 @@ export default {
   locale,
   maps: null,
   network,
+  share,
   storage,
   system,
 };

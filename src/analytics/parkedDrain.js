@@ -12,7 +12,7 @@ const ODOMETER_TOLERANCE_KM = 1e-6;
 
 // `previous` and `next` are consecutive rows, each a drive or a charge.
 
-function isOdometerUnchanged(previous, next) {
+export function isOdometerUnchanged(previous, next) {
   const fromKm = previous.endOdometerKm ?? previous.odometerKm ?? null;
   const toKm = next.startOdometerKm ?? next.odometerKm ?? null;
   return (
@@ -44,7 +44,7 @@ function isParkedBetween(previous, next) {
   );
 }
 
-function buildStop(previous, next) {
+export function buildStop(previous, next) {
   const lostRangeKm = previous.endRangeKm - next.startRangeKm;
   return {
     from: previous.endAt,

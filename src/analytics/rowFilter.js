@@ -1,4 +1,5 @@
 import memoize from '../utils/memoize';
+import { getDriveTag } from './tags';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
@@ -14,14 +15,13 @@ export function normalizeSearchText(text) {
 
 /**
  * Returns the predicate for a list filter: `{ place, minDistanceKm, chargeType,
- * isUnpricedOnly }`, every field optional. The date range is applied by the reader.
+ * isUnpricedOnly, tag }`, every field optional. Only `tag` needs `logbook`. The
+ * date range is applied by the reader.
  */
-export function createRowMatcher({
-  place = '',
-  minDistanceKm,
-  chargeType,
-  isUnpricedOnly,
-}) {
+export function createRowMatcher(
+  { place = '', minDistanceKm, chargeType, isUnpricedOnly, tag },
+  logbook,
+) {
   const query = normalizeSearchText(place);
   // Addresses repeat across thousands of rows.
   const isAddressMatch = memoize(
@@ -37,5 +37,6 @@ export function createRowMatcher({
     isPlaceMatch(row) &&
     (!minDistanceKm || row.distanceKm > minDistanceKm) &&
     (!chargeType || row.type === chargeType) &&
-    (!isUnpricedOnly || row.cost === null);
+    (!isUnpricedOnly || row.cost === null) &&
+    (!tag || getDriveTag(logbook, row) === tag);
 }

@@ -8,6 +8,7 @@ import links from './links';
 import locale from './locale';
 import maps from './maps';
 import network from './network';
+import share from './share';
 import system from './system';
 
 /** The phone's services, handed to App as its `device` prop. */
@@ -20,6 +21,7 @@ export default {
   locale,
   maps,
   network,
+  share,
   storage: createAsyncStorage('joulebook'),
   system,
 };

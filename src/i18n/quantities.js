@@ -48,8 +48,10 @@ export default function buildQuantities({
     watts: defineQuantity('w', 0),
     percent: defineQuantity('percent', 0),
     precisePercent: defineQuantity('percent', 1),
+    minutes: defineQuantity('minutes', 0),
     count: defineQuantity(null, 0),
     money: defineQuantity('currency', 2),
+    unitPrice: defineQuantity('currency', 3),
     totalMoney: defineQuantity('currency', 0),
     moneyPerDistance: defineQuantity('currency', 2, perKm => perKm * kmPerUnit),
     moneyPer100Distance: defineQuantity(

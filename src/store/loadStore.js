@@ -2,11 +2,18 @@ import { configureStore } from '@reduxjs/toolkit';
 import { readOwnerData } from '../services/storage/ownerData';
 import persistStore from './persistStore';
 import layoutsSlice from './slices/layoutsSlice';
+import logbookSlice from './slices/logbookSlice';
 import serversSlice from './slices/serversSlice';
 import settingsSlice from './slices/settingsSlice';
 import statisticsSlice from './slices/statisticsSlice';
 
-const SLICES = [layoutsSlice, serversSlice, settingsSlice, statisticsSlice];
+const SLICES = [
+  layoutsSlice,
+  logbookSlice,
+  serversSlice,
+  settingsSlice,
+  statisticsSlice,
+];
 
 /** Creates the store from the saved slices and saves each later change. */
 export default async function loadStore(storage) {
