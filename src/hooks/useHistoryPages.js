@@ -1,9 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { createRowMatcher } from '../analytics/rowFilter';
 import readPage from '../services/history/readPage';
 import { DAY_MS } from '../utils/time';
 import useActiveCar from './useActiveCar';
 import { getHistoryQueryKey } from './useHistoryQuery';
+import useLogbook from './useLogbook';
 import useSession from './useSession';
 
 /** Older changes cannot affect the loaded pages; the margin covers the last day's total. */
@@ -16,14 +18,15 @@ function getLoadedRange(range, data) {
 export default function useHistoryPages(kind, filter) {
   const session = useSession();
   const car = useActiveCar();
-  const { range } = filter;
-  return useInfiniteQuery({
+  const logbook = useLogbook();
+  const { range, tag } = filter;
+  const query = useInfiniteQuery({
     queryKey: [...getHistoryQueryKey(session, car.id), 'pages', kind, filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       readPage(session.getHistory(car), {
         kind,
         range,
-        isMatch: createRowMatcher(filter),
+        isMatch: createRowMatcher(filter, logbook),
         cursor,
         signal,
       }),
@@ -34,4 +37,14 @@ export default function useHistoryPages(kind, filter) {
     staleTime: Infinity,
     gcTime: 0,
   });
+
+  // Unlike a new query key, a refetch keeps the loaded pages and the scroll position.
+  const { refetch } = query;
+  useEffect(() => {
+    if (tag) {
+      refetch();
+    }
+  }, [tag, logbook.tags, logbook.rules, refetch]);
+
+  return query;
 }

@@ -22,6 +22,7 @@ export const CAR_SCREENS = {
     require('../screens/Dashboard/DashboardEditorScreen').default,
   DriveDetail: () => require('../screens/Drives/DriveDetailScreen').default,
   Drives: () => require('../screens/Drives/DriveListScreen').default,
+  Logbook: () => require('../screens/Logbook/LogbookScreen').default,
   Map: () => require('../screens/Map/MapScreen').default,
   Statistics: () => require('../screens/Statistics/StatisticsScreen').default,
   BatteryHealth: () =>
@@ -34,4 +35,5 @@ export const CAR_SCREENS = {
   Records: () => require('../screens/Statistics/RecordsScreen').default,
   SoftwareHistory: () =>
     require('../screens/Statistics/SoftwareHistoryScreen').default,
+  Trip: () => require('../screens/Logbook/TripScreen').default,
 };

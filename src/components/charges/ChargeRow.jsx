@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { estimateCost } from '../../analytics/costEstimates';
 import useFormatter from '../../hooks/useFormatter';
+import { useLogbookValue } from '../../hooks/useLogbook';
 import { getPlaceName } from '../../i18n/labels';
 import RowPanel from '../history/RowPanel';
 
@@ -9,6 +11,15 @@ function ChargeRow({ row, isSelected, onPress }) {
   const { formatDate, formatQuantity } = useFormatter();
   const isRunning = row.endAt === null;
   const levelsText = `${formatQuantity('count', row.startBattery)}→${formatQuantity('percent', row.endBattery)}`;
+  const estimate = useLogbookValue(row.carId, ({ prices }) =>
+    estimateCost(prices, row),
+  );
+  const costText =
+    estimate === null
+      ? formatQuantity('money', row.cost)
+      : t('logbook.prices.estimateShort', {
+          cost: formatQuantity('money', estimate),
+        });
   return (
     <RowPanel
       icon={row.type === 'DC' ? 'flash' : 'power-plug'}
@@ -17,11 +28,7 @@ function ChargeRow({ row, isSelected, onPress }) {
       timeText={formatDate('time', row.startAt)}
       leadingFigure={formatQuantity('energy', row.addedKwh)}
       figures={[levelsText, row.type]}
-      trailingFigure={
-        isRunning
-          ? t('history.charges.inProgress')
-          : formatQuantity('money', row.cost)
-      }
+      trailingFigure={isRunning ? t('history.charges.inProgress') : costText}
       isSelected={isSelected}
       onPress={() => onPress(row)}
     />

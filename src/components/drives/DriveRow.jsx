@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import useFormatter from '../../hooks/useFormatter';
 import { getRouteName } from '../../i18n/labels';
 import RowPanel from '../history/RowPanel';
+import DriveAnnotation from '../logbook/DriveAnnotation';
 
-function DriveRow({ row, isSelected, onPress }) {
+function DriveRow({ row, onPress, onLongPress, ...rowPanelProps }) {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatter();
   return (
@@ -18,9 +19,12 @@ function DriveRow({ row, isSelected, onPress }) {
         formatQuantity('energy', row.energyKwh),
       ]}
       trailingFigure={formatQuantity('efficiency', row.efficiencyWhKm)}
-      isSelected={isSelected}
       onPress={() => onPress(row)}
-    />
+      onLongPress={onLongPress && (() => onLongPress(row))}
+      {...rowPanelProps}
+    >
+      <DriveAnnotation drive={row} />
+    </RowPanel>
   );
 }
 

@@ -7,13 +7,15 @@ import EmptyMessage from '../common/EmptyMessage';
 import GlyphButton from '../common/GlyphButton';
 import PullToRefresh from '../layout/PullToRefresh';
 import TopBar from '../layout/TopBar';
+import CsvExportButton from '../logbook/CsvExportButton';
 import FilterBar from './FilterBar';
 import HistoryList from './HistoryList';
 import PlaceSearchField from './PlaceSearchField';
 
 /**
  * A filtered list with, on wide windows, the detail of `selection` (see
- * useRowSelection) beside it. Other props go to HistoryList.
+ * useRowSelection) beside it. `actions` join the top bar and `footer` stays below
+ * the list. Other props go to HistoryList.
  */
 export default function HistoryBrowser({
   kind,
@@ -23,6 +25,8 @@ export default function HistoryBrowser({
   onFilterChange,
   selection,
   DetailComponent,
+  actions,
+  footer,
   ...listProps
 }) {
   const { t } = useTranslation();
@@ -45,6 +49,8 @@ export default function HistoryBrowser({
               updateFilter({ place: isSearching ? undefined : '' })
             }
           />
+          {actions}
+          <CsvExportButton kind={kind} filter={filter} />
           <GlyphButton
             icon="refresh"
             label={t('common.refresh')}
@@ -69,6 +75,7 @@ export default function HistoryBrowser({
           }
           {...listProps}
         />
+        {footer}
       </View>
       {isSplitView && (
         <View style={[styles.detailPane, { borderColor: colors.tint }]}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getMetricValue } from '../../analytics/monthlyTotals';
 import Figure from '../common/Figure';
 import MetricPanel from '../common/MetricPanel';
+import EstimateNote from '../logbook/EstimateNote';
 import Columns from './Columns';
 import PartialLabel from './PartialLabel';
 import { METRICS } from './metricTable';
@@ -34,6 +35,7 @@ export default function LifetimeFigures({ lifetime }) {
       >
         <Figure kind={quantity} value={getMetricValue(lifetime, metric)} />
         <PartialLabel kinds={[rowKind]} />
+        {metric === 'cost' && <EstimateNote />}
       </MetricPanel>
     );
   }

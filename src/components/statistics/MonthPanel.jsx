@@ -8,6 +8,7 @@ import { getCalendarRange, isInRange } from '../../utils/calendar';
 import ActionButton from '../common/ActionButton';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';
+import EstimateNote from '../logbook/EstimateNote';
 import Columns from './Columns';
 import MonthComparisonRow from './MonthComparisonRow';
 import PartialLabel from './PartialLabel';
@@ -59,6 +60,7 @@ export default function MonthPanel({ months, index, onSelect }) {
           {t('statistics.unpriced', { count: unpricedCount })}
         </Typography>
       )}
+      <EstimateNote range={range} />
       <Columns minWidth={120}>
         <ActionButton
           mode="contained-tonal"

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TAG_CHOICES } from '../../analytics/tags';
+import GlyphButton from '../../components/common/GlyphButton';
 import DriveDetail from '../../components/drives/DriveDetail';
-import DriveRow from '../../components/drives/DriveRow';
 import HistoryBrowser from '../../components/history/HistoryBrowser';
+import SelectableDriveRow from '../../components/logbook/SelectableDriveRow';
+import SelectionBar from '../../components/logbook/SelectionBar';
+import useDriveSelection, {
+  DriveSelectionContext,
+} from '../../hooks/useDriveSelection';
 import useFormatter from '../../hooks/useFormatter';
 import useRowSelection from '../../hooks/useRowSelection';
 
@@ -11,6 +17,8 @@ export default function DriveListScreen({ route }) {
   const formatter = useFormatter();
   const selection = useRowSelection('DriveDetail');
   const [filter, setFilter] = useState(route.params?.filter ?? {});
+  const driveSelection = useDriveSelection(filter);
+  const { isSelecting } = driveSelection;
   const oneUnitKm = 1 / formatter.convertQuantity('distance', 1);
   const toggles = [
     {
@@ -20,18 +28,36 @@ export default function DriveListScreen({ route }) {
       field: 'minDistanceKm',
       value: oneUnitKm,
     },
+    ...TAG_CHOICES.map(tag => ({
+      label: t(`logbook.tags.names.${tag}`),
+      field: 'tag',
+      value: tag,
+    })),
   ];
+  const selectButton = (
+    <GlyphButton
+      icon={isSelecting ? 'tag-off-outline' : 'tag-outline'}
+      label={t(
+        isSelecting ? 'logbook.selection.stop' : 'logbook.selection.start',
+      )}
+      onPress={driveSelection.toggleSelecting}
+    />
+  );
 
   return (
-    <HistoryBrowser
-      kind="drives"
-      icon="road-variant"
-      filter={filter}
-      toggles={toggles}
-      onFilterChange={setFilter}
-      selection={selection}
-      RowComponent={DriveRow}
-      DetailComponent={DriveDetail}
-    />
+    <DriveSelectionContext value={driveSelection}>
+      <HistoryBrowser
+        kind="drives"
+        icon="road-variant"
+        filter={filter}
+        toggles={toggles}
+        onFilterChange={setFilter}
+        selection={selection}
+        RowComponent={SelectableDriveRow}
+        DetailComponent={DriveDetail}
+        actions={selectButton}
+        footer={isSelecting && <SelectionBar selection={driveSelection} />}
+      />
+    </DriveSelectionContext>
   );
 }

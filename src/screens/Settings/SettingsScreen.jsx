@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import OfflineBadge from '../../components/common/OfflineBadge';
 import Page from '../../components/layout/Page';
 import ScrollBody from '../../components/layout/ScrollBody';
+import BackupSection from '../../components/logbook/BackupSection';
 import AboutSection from '../../components/settings/AboutSection';
 import DisplaySection from '../../components/settings/DisplaySection';
 import LockSection from '../../components/settings/LockSection';
@@ -31,6 +32,7 @@ export default function SettingsScreen() {
           </View>
           <View style={columnStyle}>
             <LockSection />
+            <BackupSection />
             <StorageSection />
             <AboutSection />
           </View>

@@ -1,0 +1,53 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { parseBackup } from '../../services/logbook/backup';
+import { backupTextSchema } from '../../services/logbook/textForms';
+import ErrorNotice from '../common/ErrorNotice';
+import FormField from '../common/FormField';
+import EntryDialog from './EntryDialog';
+
+export default function BackupTextDialog({ onParsed, onClose }) {
+  const { t } = useTranslation();
+  const [parseError, setParseError] = useState(null);
+  const form = useForm({
+    defaultValues: { text: '' },
+    resolver: yupResolver(backupTextSchema),
+  });
+
+  function submitText({ text }) {
+    try {
+      onParsed(parseBackup(text));
+    } catch (error) {
+      setParseError(error);
+    }
+  }
+
+  return (
+    <EntryDialog
+      title={t('logbook.backup.restore')}
+      message={t('logbook.backup.pasteAdvice')}
+      confirmLabel={t('logbook.backup.continue')}
+      form={form}
+      onSubmit={submitText}
+      onClose={onClose}
+    >
+      <ErrorNotice error={parseError} />
+      <FormField
+        control={form.control}
+        name="text"
+        label={t('logbook.backup.textLabel')}
+        autoFocus
+        multiline
+        numberOfLines={5}
+        contentStyle={styles.input}
+      />
+    </EntryDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { maxHeight: 160 },
+});

@@ -1,0 +1,12 @@
+import Columns from '../statistics/Columns';
+import RuleList from './RuleList';
+import TagTotals from './TagTotals';
+
+export default function TagsTab() {
+  return (
+    <Columns>
+      <TagTotals />
+      <RuleList />
+    </Columns>
+  );
+}
