@@ -18,13 +18,17 @@ export default function createDetailReader({
     await detailCache.writePoints(kind, detailRow, points);
     if (kind === 'charges') {
       await store.saveChargeType(detailRow);
+    } else {
+      await store.updateRow(kind, detailRow.startAt, detailRow);
     }
   }
 
   /** A list request for the row's own dates avoids downloading its points again. */
   async function fetchRow(kind, row, signal) {
     const { ignoresDateFilters } = await store.loadIndex();
-    if (ignoresDateFilters) {
+    // Without date filters the list holds only the newest rows. A charge's detail
+    // is small enough to request instead; a drive's is not.
+    if (ignoresDateFilters && kind === 'charges') {
       return (await client.getDetail(kind, getCar(), row.id, { signal })).row;
     }
     // Stored times have fractions of a second, which responses cut off.
