@@ -37,13 +37,15 @@ describe('keychain groups', () => {
   );
 });
 
-it('asks only for the Face ID and local network permissions', () => {
+it('declares only the required purpose strings', () => {
   const usageKeys = targets
     .flatMap(target => Object.keys(target.info))
     .filter(key => key.endsWith('UsageDescription'));
   expect(usageKeys).toEqual([
     'NSFaceIDUsageDescription',
     'NSLocalNetworkUsageDescription',
+    // Never requested. App Store Connect requires it because react-native-share links PHPhotoLibrary.
+    'NSPhotoLibraryUsageDescription',
   ]);
 });
 
