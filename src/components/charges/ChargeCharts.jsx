@@ -34,7 +34,7 @@ export default function ChargeCharts({ row, points }) {
           cursor={cursor}
         />
       </PanelRow>
-      {row.type === 'DC' && <ChargeCurvePanel points={points} />}
+      {row.type === 'DC' && <ChargeCurvePanel row={row} points={points} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { calculateCostPerKwh } from '../../analytics/efficiency';
 import useChargeCost from '../../hooks/useChargeCost';
 import SummaryPanel from '../details/SummaryPanel';
+import ChargeEstimate from '../logbook/ChargeEstimate';
 import CostActions from './CostActions';
 import CostDialog from './CostDialog';
 import CostTokenDialog from './CostTokenDialog';
@@ -40,6 +41,7 @@ export default function CostPanel({ row, onCostChanged }) {
 
   return (
     <SummaryPanel figures={figures}>
+      {cost === null && row.address !== null && <ChargeEstimate charge={row} />}
       <CostActions
         chargeCost={chargeCost}
         onEdit={() =>

@@ -6,6 +6,9 @@ import PanelSkeleton from '../common/PanelSkeleton';
 import DetailFrame from '../details/DetailFrame';
 import DetailNotice from '../details/DetailNotice';
 import PanelRow from '../details/PanelRow';
+import DriveEntryPanel from '../logbook/DriveEntryPanel';
+import GpxExportButton from '../logbook/GpxExportButton';
+import RouteComparisonPanel from '../logbook/RouteComparisonPanel';
 import { hasPosition } from '../map/mapGeometry';
 import DriveCharts from './DriveCharts';
 import DriveMap, { DRIVE_MAP_HEIGHT } from './DriveMap';
@@ -16,18 +19,20 @@ export default function DriveDetail({ row: openedRow, hasBackButton = true }) {
   const cursor = useChartCursor();
   const { row, points, error, refresh } = useRowDetail('drives', openedRow);
   const isLoading = !points && !error;
+  const hasRoute = points?.some(hasPosition);
 
   return (
     <DetailFrame
       title={getRouteName(t, row)}
       row={row}
       hasBackButton={hasBackButton}
+      actions={
+        hasRoute && <GpxExportButton drive={row} thinnedPoints={points} />
+      }
     >
       <PanelRow>
         {isLoading && <PanelSkeleton height={DRIVE_MAP_HEIGHT} />}
-        {points?.some(hasPosition) && (
-          <DriveMap row={row} points={points} cursor={cursor} />
-        )}
+        {hasRoute && <DriveMap row={row} points={points} cursor={cursor} />}
         <DriveSummary row={row} />
       </PanelRow>
       <DetailNotice
@@ -36,6 +41,10 @@ export default function DriveDetail({ row: openedRow, hasBackButton = true }) {
         emptyMessage={t('details.drive.noPoints')}
         onRetry={refresh}
       />
+      <PanelRow>
+        <DriveEntryPanel drive={row} />
+        <RouteComparisonPanel drive={row} />
+      </PanelRow>
       {isLoading && <PanelSkeleton count={2} height={220} />}
       {points?.length > 0 && <DriveCharts points={points} cursor={cursor} />}
     </DetailFrame>

@@ -49,5 +49,6 @@ export default function BackupTextDialog({ onParsed, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  input: { maxHeight: 160 },
+  // The margin keeps scrolled text clear of the floating label.
+  input: { maxHeight: 160, marginVertical: 12 },
 });

@@ -85,6 +85,7 @@ export default function DayTimeline({ rows, dayRange, onSelectDay }) {
             series={series}
             yKind="percent"
             xDomain={[from, to]}
+            yDomain={[0, 100]}
           />
         </ChartPanel>
       </>

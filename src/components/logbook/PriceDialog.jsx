@@ -68,12 +68,12 @@ export default function PriceDialog({ address, onClose }) {
           <Columns minWidth={100}>
             <FormField
               {...getFieldProps('offPeakStart')}
-              placeholder="23:00"
+
               keyboardType="numbers-and-punctuation"
             />
             <FormField
               {...getFieldProps('offPeakEnd')}
-              placeholder="07:00"
+
               keyboardType="numbers-and-punctuation"
             />
           </Columns>

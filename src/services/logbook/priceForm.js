@@ -3,6 +3,8 @@ import parseDecimal from '../../utils/parseDecimal';
 import { formatTimeOfDay, parseTimeOfDay } from '../../utils/timeOfDay';
 
 const MAX_PRICE_PER_KWH = 99999;
+const DEFAULT_OFF_PEAK_START = '23:00';
+const DEFAULT_OFF_PEAK_END = '07:00';
 
 // Messages are translation keys.
 const priceField = string()
@@ -49,8 +51,12 @@ export function buildPriceFormValues(price) {
     price: String(price?.pricePerKwh ?? ''),
     hasOffPeak: Boolean(offPeak),
     offPeakPrice: String(offPeak?.pricePerKwh ?? ''),
-    offPeakStart: offPeak ? formatTimeOfDay(offPeak.startMinute) : '',
-    offPeakEnd: offPeak ? formatTimeOfDay(offPeak.endMinute) : '',
+    offPeakStart: offPeak
+      ? formatTimeOfDay(offPeak.startMinute)
+      : DEFAULT_OFF_PEAK_START,
+    offPeakEnd: offPeak
+      ? formatTimeOfDay(offPeak.endMinute)
+      : DEFAULT_OFF_PEAK_END,
   };
 }
 
