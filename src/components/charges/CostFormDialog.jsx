@@ -1,14 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useConnection from '../../hooks/useConnection';
 import useSession from '../../hooks/useSession';
-import DiscardDialog from '../common/DiscardDialog';
 import ErrorNotice from '../common/ErrorNotice';
+import FormDialog from '../common/FormDialog';
 import FormField from '../common/FormField';
-import PromptDialog from '../common/PromptDialog';
 import Typography from '../common/Typography';
 
 /**
@@ -28,42 +26,31 @@ export default function CostFormDialog({
   const { t } = useTranslation();
   const { server } = useSession();
   const { isOffline } = useConnection();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { [field.name]: initialText },
     resolver: yupResolver(schema),
   });
   const submission = useMutation({ mutationFn: text => onSubmit(text) });
-  const submitForm = handleSubmit(values =>
-    submission.mutate(values[field.name]),
-  );
+  const submitValues = values => submission.mutate(values[field.name]);
   const canSubmit = !isOffline && !submission.isPending;
 
-  if (isConfirmingDiscard) {
-    return (
-      <DiscardDialog
-        onConfirm={onClose}
-        onDismiss={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <PromptDialog
+    <FormDialog
       title={title}
       message={message}
-      confirmLabel={t('common.save')}
       isBusy={submission.isPending}
       isConfirmDisabled={isOffline}
-      onConfirm={submitForm}
-      onDismiss={
-        formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose
-      }
+      form={form}
+      onSubmit={submitValues}
+      onClose={onClose}
     >
       <FormField
         {...field}
-        control={control}
+        control={form.control}
         autoFocus
-        onSubmitEditing={canSubmit ? submitForm : undefined}
+        onSubmitEditing={
+          canSubmit ? form.handleSubmit(submitValues) : undefined
+        }
       />
       {children}
       <ErrorNotice error={submission.error} host={server.host} />
@@ -72,6 +59,6 @@ export default function CostFormDialog({
           {t('details.cost.offline')}
         </Typography>
       )}
-    </PromptDialog>
+    </FormDialog>
   );
 }

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { parseBackup } from '../../services/logbook/backup';
 import { backupTextSchema } from '../../services/logbook/textForms';
 import ErrorNotice from '../common/ErrorNotice';
+import FormDialog from '../common/FormDialog';
 import FormField from '../common/FormField';
-import EntryDialog from './EntryDialog';
 
 export default function BackupTextDialog({ onParsed, onClose }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export default function BackupTextDialog({ onParsed, onClose }) {
   }
 
   return (
-    <EntryDialog
+    <FormDialog
       title={t('logbook.backup.restore')}
       message={t('logbook.backup.pasteAdvice')}
       confirmLabel={t('logbook.backup.continue')}
@@ -44,7 +44,7 @@ export default function BackupTextDialog({ onParsed, onClose }) {
         numberOfLines={5}
         contentStyle={styles.input}
       />
-    </EntryDialog>
+    </FormDialog>
   );
 }
 

@@ -5,9 +5,10 @@ import useFormatter from '../../hooks/useFormatter';
 import useHistoryRows from '../../hooks/useHistoryRows';
 import { getPlaceName } from '../../i18n/labels';
 import ActionButton from '../common/ActionButton';
+import ErrorNotice from '../common/ErrorNotice';
+import PanelSkeleton from '../common/PanelSkeleton';
 import PromptDialog from '../common/PromptDialog';
 import ListEntry from '../statistics/ListEntry';
-import QueryFallback from '../statistics/QueryFallback';
 
 const PAGE_SIZE = 25;
 
@@ -27,7 +28,8 @@ export default function CurvePickerDialog({ charge, onSelect, onDismiss }) {
       message={candidates?.length === 0 && t('logbook.compare.noOtherCharges')}
       onDismiss={onDismiss}
     >
-      {!candidates && <QueryFallback query={rowsQuery} count={3} height={56} />}
+      {rowsQuery.isPending && <PanelSkeleton count={3} height={56} />}
+      <ErrorNotice error={rowsQuery.error} onRetry={rowsQuery.refetch} />
       <View>
         {candidates?.slice(0, visibleCount).map(candidate => (
           <ListEntry

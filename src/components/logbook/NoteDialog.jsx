@@ -5,8 +5,8 @@ import useLogbookDispatch from '../../hooks/useLogbookDispatch';
 import { getRouteName } from '../../i18n/labels';
 import { noteSchema } from '../../services/logbook/textForms';
 import { saveNote } from '../../store/slices/logbookSlice';
+import FormDialog from '../common/FormDialog';
 import FormField from '../common/FormField';
-import EntryDialog from './EntryDialog';
 
 export default function NoteDialog({ drive, note, onClose }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function NoteDialog({ drive, note, onClose }) {
   }
 
   return (
-    <EntryDialog
+    <FormDialog
       title={getRouteName(t, drive)}
       form={form}
       onSubmit={submitNote}
@@ -38,6 +38,6 @@ export default function NoteDialog({ drive, note, onClose }) {
         multiline
         numberOfLines={4}
       />
-    </EntryDialog>
+    </FormDialog>
   );
 }

@@ -12,10 +12,10 @@ import {
 } from '../../services/logbook/priceForm';
 import { removePrice, savePrice } from '../../store/slices/logbookSlice';
 import ActionButton from '../common/ActionButton';
+import FormDialog from '../common/FormDialog';
 import FormField from '../common/FormField';
 import SwitchRow from '../settings/SwitchRow';
 import Columns from '../statistics/Columns';
-import EntryDialog from './EntryDialog';
 
 export default function PriceDialog({ address, onClose }) {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export default function PriceDialog({ address, onClose }) {
   });
 
   return (
-    <EntryDialog
+    <FormDialog
       title={t('logbook.prices.dialogTitle', { place: address })}
       form={form}
       onSubmit={submitPrice}
@@ -86,6 +86,6 @@ export default function PriceDialog({ address, onClose }) {
           onPress={deletePrice}
         />
       )}
-    </EntryDialog>
+    </FormDialog>
   );
 }

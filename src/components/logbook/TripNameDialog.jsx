@@ -6,8 +6,8 @@ import {
   customTripSchema,
   detectedTripSchema,
 } from '../../services/logbook/textForms';
+import FormDialog from '../common/FormDialog';
 import FormField from '../common/FormField';
-import EntryDialog from './EntryDialog';
 
 export default function TripNameDialog({ trip, name, onSave, onClose }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export default function TripNameDialog({ trip, name, onSave, onClose }) {
   });
   const submitName = values => onSave(values.name);
   return (
-    <EntryDialog
+    <FormDialog
       title={t('logbook.trips.nameTitle')}
       message={formatDateRange(trip.range)}
       form={form}
@@ -35,6 +35,6 @@ export default function TripNameDialog({ trip, name, onSave, onClose }) {
         autoFocus
         onSubmitEditing={form.handleSubmit(submitName)}
       />
-    </EntryDialog>
+    </FormDialog>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import DiscardDialog from '../common/DiscardDialog';
-import PromptDialog from '../common/PromptDialog';
+import DiscardDialog from './DiscardDialog';
+import PromptDialog from './PromptDialog';
 
 /** A PromptDialog over the react-hook-form `form` that asks before discarding typed text. */
-export default function EntryDialog({
+export default function FormDialog({
   form,
   onSubmit,
   onClose,
