@@ -31,6 +31,19 @@ test('an empty day leads to the last active one', async ({ app }) => {
   await expect(app.getText('South Services → Coast')).toBeVisible();
 });
 
+test('offline, a day after the last sync is missing, not empty', async ({
+  app,
+  page,
+}) => {
+  await app.setSwitches({ isAirplaneMode: true });
+  await page.clock.fastForward('24:00:00');
+  await page.reload();
+  await app.pressButton('Logbook');
+  await expect(
+    app.getText('Not on this device: Since 17 Jun 2026'),
+  ).toBeVisible();
+});
+
 test('a road trip is detected and totalled', async ({ app, page }) => {
   await openTrip(app);
   await expect(page.getByTestId('figure')).toContainText([

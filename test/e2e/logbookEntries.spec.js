@@ -64,6 +64,12 @@ test('a newly tagged drive leaves the "No tag" filter', async ({ app }) => {
   await expect(app.getText('5 drives shown')).toBeVisible();
 });
 
+test('a long press selects a drive', async ({ app }) => {
+  await app.pressButton('Drives');
+  await app.getButton(/^Work → Home/).click({ delay: 1500 });
+  await expect(app.getText('1 drive selected')).toBeVisible();
+});
+
 test('a drive is compared with its route', async ({ app }) => {
   await openNewestCommute(app);
   await expect(

@@ -6,6 +6,8 @@ import {
   selectEventsInRange,
 } from '../../analytics/timeline';
 import { sumCharges, sumDrives } from '../../analytics/totals';
+import useConnection from '../../hooks/useConnection';
+import useSyncStatus from '../../hooks/useSyncStatus';
 import { isInRange, rangesOverlap } from '../../utils/calendar';
 import ChartPanel from '../charts/ChartPanel';
 import LineChart from '../charts/LineChart';
@@ -19,6 +21,8 @@ import EventList from './EventList';
 
 export default function DayTimeline({ rows, dayRange, onSelectDay }) {
   const { t } = useTranslation();
+  const { isOffline } = useConnection();
+  const { syncedAt } = useSyncStatus();
   const { from, to } = dayRange;
   const timeline = useMemo(() => buildTimeline(rows), [rows]);
   const series = useMemo(
@@ -28,6 +32,9 @@ export default function DayTimeline({ rows, dayRange, onSelectDay }) {
   const missingRanges = rows.missingRanges.filter(range =>
     rangesOverlap(range, dayRange),
   );
+  if (isOffline && syncedAt !== null && syncedAt < from) {
+    return <MissingDatesNotice ranges={[{ from: syncedAt }]} />;
+  }
   if (missingRanges.length > 0) {
     return <MissingDatesNotice ranges={missingRanges} />;
   }

@@ -19,6 +19,8 @@ export default function SelectableDriveRow({ row, ...rowProps }) {
       icon={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
       isSelected={isChecked}
       onPress={toggleDrive}
+      // Without it, releasing the long press that started selecting counts as a press.
+      onLongPress={toggleDrive}
     />
   );
 }
