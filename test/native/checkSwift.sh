@@ -13,4 +13,5 @@ done
 
 find ios \( -name Pods -o -name build -o -name .build \) -prune -o -name '*.swift' -print0 |
   xargs -0 swiftc -parse
-swift test --package-path ios/GlanceKit
+# Every test uses XCTest.
+swift test --package-path ios/GlanceKit --disable-swift-testing
