@@ -5,15 +5,31 @@ import buildQuantities from './quantities';
 export const UNKNOWN_VALUE = '—';
 const MINUS_SIGN = '−';
 
-function getLocaleCurrencySymbol({ languageTags, currencyCode }) {
-  const format = new Intl.NumberFormat(languageTags[0], {
+// Hermes on iOS has no NumberFormat.formatToParts, so callers parse this sample.
+function formatZeroAmount(languageTag, currencyCode) {
+  const format = new Intl.NumberFormat(languageTag, {
     style: 'currency',
     currency: currencyCode,
     numberingSystem: 'latn',
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
-  return format.format(0).replace(/[0\s]/g, '');
+  return format.format(0);
+}
+
+function getLocaleCurrencySymbol({ languageTags, currencyCode }) {
+  return formatZeroAmount(languageTags[0], currencyCode).replace(/[0\s]/g, '');
+}
+
+/** The symbol's side depends on the region: "5 €" in es-ES, "$5" in es-MX. */
+function selectMoneyKey({ languageTags }, currencySymbol) {
+  const isSymbolFirst = formatZeroAmount(languageTags[0], 'USD').endsWith('0');
+  if (!isSymbolFirst) {
+    return 'units.moneyWithSuffix';
+  }
+  return /[a-z]\.?$/i.test(currencySymbol)
+    ? 'units.moneyWithCode'
+    : 'units.moneyWithSymbol';
 }
 
 /**
@@ -23,6 +39,7 @@ function getLocaleCurrencySymbol({ languageTags, currencyCode }) {
 export default function createFormatter({ settings, locale, i18n }) {
   const quantities = buildQuantities(settings);
   const currencySymbol = settings.currency ?? getLocaleCurrencySymbol(locale);
+  const moneyKey = selectMoneyKey(locale, currencySymbol);
   const translateUnit = memoize(unit => i18n.t(`units.${unit}`));
   const getNumberFormat = memoize(
     digits =>
@@ -45,13 +62,10 @@ export default function createFormatter({ settings, locale, i18n }) {
   }
 
   function formatMoney(amount, fractionDigits) {
-    const pattern = /[a-z]\.?$/i.test(currencySymbol)
-      ? 'units.moneyWithCode'
-      : 'units.moneyWithSymbol';
     const value = formatNumber(Math.abs(amount), fractionDigits);
     return (
       getSign(amount, fractionDigits) +
-      i18n.t(pattern, { symbol: currencySymbol, value })
+      i18n.t(moneyKey, { symbol: currencySymbol, value })
     );
   }
 

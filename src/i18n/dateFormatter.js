@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { getDayKey } from '../utils/calendar';
 import memoize from '../utils/memoize';
+import { selectLanguageTag } from './languages';
 
 dayjs.extend(relativeTime);
 
@@ -28,10 +29,11 @@ function buildDateStyles(uses24HourClock) {
 
 /** The date half of createFormatter. All output is in the device's time zone. */
 export default function createDateFormatter({ locale, i18n }) {
+  const languageTag = selectLanguageTag(locale.languageTags);
   const styles = buildDateStyles(locale.uses24HourClock);
   // A DateTimeFormat keeps the zone it was created in, so the offset is in the key.
   const getDateFormat = memoize(
-    style => new Intl.DateTimeFormat(locale.languageTags[0], styles[style]),
+    style => new Intl.DateTimeFormat(languageTag, styles[style]),
     style => `${style}/${new Date().getTimezoneOffset()}`,
   );
 

@@ -84,3 +84,47 @@ test('a date range names its last included day', () => {
     'Jan 1, 2026 – Jan 31, 2026',
   );
 });
+
+test.each([
+  ['de-DE', 'EUR', '12.345,50\u00a0€'],
+  ['fr-FR', 'EUR', '12\u202f345,50\u00a0€'],
+  ['es-ES', 'EUR', '12.345,50\u00a0€'],
+  ['es-MX', 'MXN', '$12,345.50'],
+  ['zh-Hans-CN', 'CNY', '¥12,345.50'],
+  ['sv-SE', 'SEK', '12\u00a0345,50\u00a0kr'],
+])(
+  'money on a %s device in %s is %s',
+  (languageTag, currencyCode, expectedText) => {
+    const formatter = buildFormatter(
+      { ...METRIC, currency: null },
+      { languageTags: [languageTag], currencyCode },
+    );
+    expect(formatter.formatQuantity('money', 12345.5)).toBe(expectedText);
+  },
+);
+
+test.each([
+  [['de-DE'], '5. Okt. 2026'],
+  [['zh-Hans-CN'], '2026年10月5日'],
+  [['nl-NL'], '5 Oct 2026'],
+  [['ja-JP', 'fr-FR'], '5 oct. 2026'],
+  [['zh-Hant-HK'], '5 Oct 2026'],
+])(
+  'a date with the device languages %j is %s',
+  (languageTags, expectedText) => {
+    const formatter = buildFormatter(METRIC, { languageTags });
+    expect(formatter.formatDate('date', new Date(2026, 9, 5))).toBe(
+      expectedText,
+    );
+  },
+);
+
+test.each([
+  ['de-DE', 'vor 5 Minuten'],
+  ['fr-FR', 'il y a 5 minutes'],
+  ['es-ES', 'hace 5 minutos'],
+  ['zh-CN', '5 分钟前'],
+])('an age on a %s device is "%s"', (languageTag, expectedText) => {
+  const formatter = buildFormatter(METRIC, { languageTags: [languageTag] });
+  expect(formatter.formatAge(0, 5 * 60000)).toBe(expectedText);
+});

@@ -27,7 +27,7 @@ function ChargeRow({ row, isSelected, onPress }) {
       title={getPlaceName(t, row.address)}
       timeText={formatDate('time', row.startAt)}
       leadingFigure={formatQuantity('energy', row.addedKwh)}
-      figures={[levelsText, row.type]}
+      figures={[levelsText, row.type && t(`common.chargeType.${row.type}`)]}
       trailingFigure={isRunning ? t('history.charges.inProgress') : costText}
       isSelected={isSelected}
       onPress={() => onPress(row)}

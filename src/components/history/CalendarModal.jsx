@@ -9,6 +9,7 @@ import {
   zh,
 } from 'react-native-paper-dates';
 import useRuntime from '../../hooks/useRuntime';
+import { selectLanguageTag } from '../../i18n/languages';
 
 const TRANSLATIONS = { de, en, es, fr, zh };
 const FIRST_YEAR = 2012;
@@ -17,7 +18,7 @@ const SUNDAY_FIRST_REGION_PATTERN = /-(BR|CA|HK|IL|IN|JP|KR|MX|TW|US|ZA)\b/;
 /** react-native-paper-dates' modal for past dates, in the app's language. */
 export default function CalendarModal(datePickerProps) {
   const { t, i18n } = useTranslation();
-  const [locale] = useRuntime().device.locale.languageTags;
+  const locale = selectLanguageTag(useRuntime().device.locale.languageTags);
   registerTranslation(locale, TRANSLATIONS[i18n.language]);
   const today = new Date();
   return (

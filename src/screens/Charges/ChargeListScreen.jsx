@@ -13,8 +13,8 @@ export default function ChargeListScreen({ route }) {
   const selection = useRowSelection('ChargeDetail');
   const [filter, setFilter] = useState(route.params?.filter ?? {});
   const toggles = [
-    { label: 'AC', field: 'chargeType', value: 'AC' },
-    { label: 'DC', field: 'chargeType', value: 'DC' },
+    { label: t('common.chargeType.AC'), field: 'chargeType', value: 'AC' },
+    { label: t('common.chargeType.DC'), field: 'chargeType', value: 'DC' },
     {
       label: t('history.charges.noCost'),
       field: 'isUnpricedOnly',
