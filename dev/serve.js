@@ -19,7 +19,7 @@ async function startServers() {
   });
   const port = Number(process.env.PORT ?? DEFAULT_PORT);
   const bundler = await (options.release
-    ? createReleaseBundler([APP_ENTRY_NAME])
+    ? createReleaseBundler(APP_ENTRY_NAME)
     : createDevelopmentBundler());
   const logger = await startControlledLogger({
     port: port + 1,

@@ -14,31 +14,40 @@ async function createDevelopmentBundler() {
   return middleware;
 }
 
-/** Returns a middleware that serves one production build of each of `entryNames`. */
-async function createReleaseBundler(entryNames) {
+/** Resolves with `{ code, map }`, the production build of `entryName`. */
+async function buildReleaseBundle(entryName) {
   const config = { ...(await loadConfig()), reporter: { update() {} } };
-  const codeByPath = new Map();
-  for (const entryName of entryNames) {
-    const { code } = await Metro.runBuild(config, {
-      entry: `${entryName}.js`,
-      platform: 'web',
-      dev: false,
-      minify: true,
-      unstable_transformProfile: TRANSFORM_PROFILE,
-    });
-    codeByPath.set(`/${entryName}.bundle`, Buffer.from(code));
-  }
+  return Metro.runBuild(config, {
+    entry: `${entryName}.js`,
+    platform: 'web',
+    dev: false,
+    minify: true,
+    unstable_transformProfile: TRANSFORM_PROFILE,
+  });
+}
+
+/** Returns a middleware that serves `code` as the bundle of `entryName`. */
+function serveBundle(entryName, code) {
+  const body = Buffer.from(code);
   return (request, response, next) =>
-    codeByPath.has(request.path)
-      ? response.type('js').send(codeByPath.get(request.path))
+    request.path === `/${entryName}.bundle`
+      ? response.type('js').send(body)
       : next();
+}
+
+/** Returns a middleware that serves one production build of `entryName`. */
+async function createReleaseBundler(entryName) {
+  const { code } = await buildReleaseBundle(entryName);
+  return serveBundle(entryName, code);
 }
 
 const getBundleUrl = entryName =>
   `/${entryName}.bundle?platform=web&unstable_transformProfile=${TRANSFORM_PROFILE}`;
 
 module.exports = {
+  buildReleaseBundle,
   createDevelopmentBundler,
   createReleaseBundler,
   getBundleUrl,
+  serveBundle,
 };
