@@ -1,13 +1,22 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
+  useWindowDimensions,
 } from 'react-native';
-import { Dialog, Portal, useTheme } from 'react-native-paper';
+import { Modal, Portal, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLayoutSize from '../../hooks/useLayoutSize';
 import ActionButton from './ActionButton';
 import Typography from './Typography';
+
+const MAX_WIDTH = 440;
+const WIDTH_RATIO = 0.9;
+const MIN_VERTICAL_MARGIN = 8;
 
 /** A modal question or small form. Render it only while it is open. */
 export default function PromptDialog({
@@ -23,6 +32,21 @@ export default function PromptDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const [viewportSize, onViewportLayout] = useLayoutSize();
+  const { width, height } = viewportSize ?? windowSize;
+  // In points, because on iOS Paper puts `width` and the maximum sizes on different views.
+  const dialogSize = {
+    width: Math.min(width * WIDTH_RATIO, MAX_WIDTH),
+    maxHeight: height - insets.top - insets.bottom - 2 * MIN_VERTICAL_MARGIN,
+  };
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -31,15 +55,26 @@ export default function PromptDialog({
           aria-modal
           aria-label={title}
           style={styles.viewport}
+          onLayout={onViewportLayout}
         >
-          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-            <Typography role="heading" variant="title" style={styles.title}>
-              {title}
-            </Typography>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel={t('common.close')}
+            contentContainerStyle={[
+              styles.dialog,
+              dialogSize,
+              { backgroundColor: colors.card },
+            ]}
+          >
+            {/* The title scrolls too, which leaves room for a field above a landscape keyboard. */}
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
+              <Typography role="heading" variant="title">
+                {title}
+              </Typography>
               {message ? (
                 <Typography color="muted">{message}</Typography>
               ) : null}
@@ -61,7 +96,7 @@ export default function PromptDialog({
                 />
               )}
             </View>
-          </Dialog>
+          </Modal>
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -70,17 +105,8 @@ export default function PromptDialog({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  dialog: {
-    alignSelf: 'center',
-    width: '90%',
-    maxWidth: 440,
-    maxHeight: '85%',
-    marginHorizontal: 0,
-    marginVertical: 0,
-    borderRadius: 24,
-  },
-  title: { paddingHorizontal: 24 },
-  content: { gap: 12, paddingHorizontal: 24, paddingVertical: 12 },
+  dialog: { alignSelf: 'center', borderRadius: 24 },
+  content: { gap: 12, padding: 24, paddingBottom: 12 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
