@@ -13,6 +13,11 @@ import DeepLinkHandler from './DeepLinkHandler';
 import { CAR_SCREENS, SERVER_SCREENS, SETUP_SCREENS } from './screenTables';
 
 const Stack = createNativeStackNavigator();
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a back swipe starts anywhere by default, also on a chart or a map.
+  fullScreenGestureEnabled: false,
+};
 
 const renderCarLayout = ({ children }) => (
   <ActiveCarGate>{children}</ActiveCarGate>
@@ -67,7 +72,7 @@ export default function MainNavigator() {
         >
           <Stack.Navigator
             layout={renderStackLayout}
-            screenOptions={{ headerShown: false }}
+            screenOptions={SCREEN_OPTIONS}
           >
             {renderScreens(session ? SERVER_SCREENS : SETUP_SCREENS)}
             {session && renderScreens(CAR_SCREENS, renderCarLayout)}
