@@ -68,7 +68,8 @@ export default function ChartScrubber({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no trait from role="slider", so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import Typography from './Typography';
 
 /** A text input bound to react-hook-form. Schema messages are translation keys. */
@@ -20,6 +21,7 @@ export default function FormField({
   const [isRevealed, setIsRevealed] = useState(false);
   const { error } = fieldState;
   const helperText = error ? t(error.message) : hint;
+  useAnnouncement(error && `${label}. ${helperText}`);
 
   const revealButton = isSecret && (
     <TextInput.Icon

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import Glyph from './Glyph';
 import Panel from './Panel';
 import Pill from './Pill';
@@ -20,6 +21,9 @@ export default function Notice({
   children,
 }) {
   const { icon, color } = TONES[tone];
+  const isOutcome = tone === 'error' || tone === 'success';
+  // iOS has no live regions.
+  useAnnouncement(Platform.OS === 'ios' && isOutcome && title);
   return (
     <Panel
       role={tone === 'error' ? 'alert' : 'status'}

@@ -8,11 +8,14 @@ export default function Typography({
   variant = 'body',
   color = 'text',
   style,
+  'aria-live': liveRegion,
   ...textProps
 }) {
   const { colors, fonts } = useTheme();
   return (
     <Text
+      // Unlike View, the native Text ignores aria-live.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.base,

@@ -10,6 +10,8 @@ import { getCarName } from '../../i18n/labels';
 import { chooseCar } from '../../store/slices/serversSlice';
 import Glyph from '../common/Glyph';
 
+const ITEM_HEIGHT = 48;
+
 const ArrowDown = () => (
   <Glyph name="chevron-down" size={24} color="onHeader" />
 );
@@ -33,15 +35,18 @@ export default function CarPicker({ cars, activeCar }) {
         dispatch(chooseCar({ serverId, carId: getCarId() }))
       }
       listMode="SCROLLVIEW"
+      // Android cannot scroll a list that lies outside its parent's bounds.
+      maxHeight={cars.length * ITEM_HEIGHT}
       dropDownDirection="BOTTOM"
       closeOnBackPressed
+      // TouchableOpacity does not forward `role`.
       props={{
-        role: 'button',
+        accessibilityRole: 'button',
         'aria-label': t('dashboard.car'),
         accessibilityHint: getCarName(t, activeCar),
         'aria-expanded': isOpen,
       }}
-      itemProps={{ role: 'button' }}
+      itemProps={{ accessibilityRole: 'button' }}
       labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.4 }}
       itemLabelProps={{ numberOfLines: 1 }}
       ArrowDownIconComponent={ArrowDown}
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
   },
   text: { fontSize: 16 },
   label: { flex: -1, fontSize: 26, fontWeight: '700' },
-  item: { height: 48, paddingHorizontal: 16 },
+  item: { height: ITEM_HEIGHT, paddingHorizontal: 16 },
   list: {
     maxWidth: 320,
     borderWidth: 0,

@@ -15,7 +15,12 @@ export default function SwitchRow({ label, value, onChange }) {
       >
         <Typography>{label}</Typography>
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      {/* The native Switch ignores aria-label. */}
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+      />
     </View>
   );
 }
