@@ -3,19 +3,13 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Platform,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_PADDING } from '../../config/metrics';
 import { useSelector } from 'react-redux';
+import { SCREEN_PADDING } from '../../config/metrics';
+import useBackButton from '../../hooks/useBackButton';
 import { selectServers } from '../../store/slices/serversSlice';
 import ActionButton from '../common/ActionButton';
 import GlyphButton from '../common/GlyphButton';
@@ -49,19 +43,7 @@ export default function ServerSwitcher({ onClose }) {
     (useWindowDimensions().width - MAX_SHEET_WIDTH) / 2,
   );
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   function openScreen(name) {
     onClose();

@@ -6,6 +6,7 @@ import DriveDetail from '../../components/drives/DriveDetail';
 import HistoryBrowser from '../../components/history/HistoryBrowser';
 import SelectableDriveRow from '../../components/logbook/SelectableDriveRow';
 import SelectionBar from '../../components/logbook/SelectionBar';
+import useBackButton from '../../hooks/useBackButton';
 import useDriveSelection, {
   DriveSelectionContext,
 } from '../../hooks/useDriveSelection';
@@ -19,6 +20,7 @@ export default function DriveListScreen({ route }) {
   const [filter, setFilter] = useState(route.params?.filter ?? {});
   const driveSelection = useDriveSelection(filter);
   const { isSelecting } = driveSelection;
+  useBackButton(driveSelection.toggleSelecting, isSelecting);
   const oneUnitKm = 1 / formatter.convertQuantity('distance', 1);
   const toggles = [
     {
