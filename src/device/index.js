@@ -5,7 +5,7 @@ import biometrics from './biometrics';
 import extensions from './extensions';
 import keychain from './keychain';
 import links from './links';
-import locale from './locale';
+import getLocale from './locale';
 import maps from './maps';
 import network from './network';
 import share from './share';
@@ -18,7 +18,10 @@ export default {
   httpAdapter: 'xhr',
   keychain,
   links,
-  locale,
+  // After a language change, Android mounts App again in the same JavaScript runtime.
+  get locale() {
+    return getLocale();
+  },
   maps,
   network,
   share,

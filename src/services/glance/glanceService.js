@@ -13,9 +13,8 @@ import createStatusSource from './statusSource';
 
 /** No method rejects: failures become `state.syncError` and `state.readError`. */
 function createGlanceService(device) {
-  const { locale } = device;
   const state = createObservable({ syncError: null, readError: null });
-  const i18n = createI18n(locale.languageTags);
+  const getI18n = memoize(locale => createI18n(locale.languageTags));
   const syncExtensions = createGlancePublisher(device);
   const enqueue = pLimit(1);
   let configuration = null;
@@ -30,16 +29,20 @@ function createGlanceService(device) {
 
   /** Takes the widget's car, its server and the units from the store's state. */
   async function applySettings(storeState) {
+    const { locale } = device;
     const settings = selectSettings(storeState);
     const server = selectWidgetServer(storeState);
     if (
       configuration?.settings === settings &&
-      configuration.server === server
+      configuration.server === server &&
+      configuration.locale === locale
     ) {
       return;
     }
-    configuration = { settings, server };
-    target = server && buildGlanceTarget({ server, settings, locale, i18n });
+    configuration = { settings, server, locale };
+    target =
+      server &&
+      buildGlanceTarget({ server, settings, locale, i18n: getI18n(locale) });
     if (source?.server !== server || source.carId !== target.carId) {
       source?.close();
       source = target && createStatusSource(device, target);

@@ -46,6 +46,16 @@ describe('publishing', () => {
     expect(getGlance().text.range).toBe('228 mi');
   });
 
+  test('a changed device locale renews the background request', async () => {
+    const enableRefresh = jest.spyOn(
+      app.device.extensions,
+      'enableBackgroundRefresh',
+    );
+    app.device.locale = { ...app.device.locale, languageTags: ['de-DE'] };
+    await app.dispatchAction(updateSettings({}));
+    expect(enableRefresh).toHaveBeenCalledTimes(1);
+  });
+
   test('an unchanged status is published once a minute', async () => {
     const firstReadAt = getGlance().readAt;
     jest.advanceTimersByTime(MINUTE_MS - 1);
