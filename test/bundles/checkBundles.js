@@ -1,4 +1,4 @@
-// Builds the iOS and Android release bundles and checks which modules they hold.
+// Builds the iOS and Android release bundles, checks which modules they hold, and compiles them with Hermes.
 const assert = require('assert');
 const { execFileSync } = require('child_process');
 const fs = require('fs');
@@ -10,10 +10,18 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|node_modules\/(react-dom|react-native-web))\//;
+// Metro bundles gifted-charts from source; only its CommonJS build, in the preview and Jest, needs tslib.
+const UNBUNDLED_DEPENDENCIES = ['tslib'];
 const SECRETS = [
   COST_WRITE_TOKEN,
   ...Object.values(TEST_LOGINS).map(login => login.secret),
 ];
+
+const HERMESC_PATHS = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
 
 const toProjectPath = filePath =>
   path.relative(PROJECT_DIRECTORY, filePath).split(path.sep).join('/');
@@ -37,11 +45,25 @@ function buildBundle(platform) {
     { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
   );
   return {
+    bundlePath,
     code: fs.readFileSync(bundlePath, 'utf8'),
     sources: JSON.parse(
       fs.readFileSync(`${bundlePath}.map`, 'utf8'),
     ).sources.map(toProjectPath),
   };
+}
+
+/** Throws on syntax and regular expression literals that Hermes rejects. */
+function compileBytecode(bundlePath) {
+  execFileSync(
+    path.join(
+      PROJECT_DIRECTORY,
+      'node_modules/hermes-compiler/hermesc',
+      HERMESC_PATHS[process.platform],
+    ),
+    ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath],
+    { stdio: 'inherit' },
+  );
 }
 
 function listAppSources() {
@@ -53,7 +75,7 @@ function listAppSources() {
 }
 
 function checkBundle(platform) {
-  const { code, sources } = buildBundle(platform);
+  const { bundlePath, code, sources } = buildBundle(platform);
   const isBundled = name =>
     sources.some(source => source.startsWith(`node_modules/${name}/`));
   assert.deepStrictEqual(
@@ -73,12 +95,20 @@ function checkBundle(platform) {
       forbiddenSources: [],
       testSecrets: [],
       unusedSources: [],
-      unusedDependencies: [],
+      unusedDependencies: UNBUNDLED_DEPENDENCIES,
     },
   );
   console.log(
     `${platform} release bundle: ${sources.length} modules, none from dev/ or test/`,
   );
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(
+      `${platform} bytecode NOT checked: hermes-compiler has no binary for linux-${process.arch}`,
+    );
+  } else {
+    compileBytecode(bundlePath);
+    console.log(`${platform} release bundle: compiled to Hermes bytecode`);
+  }
 }
 
 fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
