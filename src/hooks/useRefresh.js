@@ -8,7 +8,7 @@ export default function useRefresh({ isFullRead = false } = {}) {
   const session = useSession();
   const car = useActiveCar();
   const queryClient = useQueryClient();
-  const { mutate, isPending } = useMutation({
+  const { mutateAsync, isPending } = useMutation({
     mutationFn: () =>
       Promise.all([
         queryClient.refetchQueries({
@@ -18,5 +18,5 @@ export default function useRefresh({ isFullRead = false } = {}) {
         car && session.getHistory(car).sync({ isFullRead }),
       ]),
   });
-  return { refresh: () => mutate(), isRefreshing: isPending };
+  return { refresh: () => mutateAsync(), isRefreshing: isPending };
 }

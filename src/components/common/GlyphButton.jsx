@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE } from '../../config/metrics';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -7,11 +8,22 @@ export default function GlyphButton({
   icon,
   label,
   color = 'text',
+  isBusy = false,
   ...tappableProps
 }) {
+  const { colors } = useTheme();
   return (
-    <Tappable aria-label={label} style={styles.button} {...tappableProps}>
-      <Glyph name={icon} size={24} color={color} />
+    <Tappable
+      aria-label={label}
+      aria-busy={isBusy}
+      style={styles.button}
+      {...tappableProps}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Glyph name={icon} size={24} color={color} />
+      )}
     </Tappable>
   );
 }

@@ -20,6 +20,7 @@ import StatusAge from './StatusAge';
 export default function DashboardHeader({
   cars,
   car,
+  isRefreshing,
   onSwitchServer,
   onRefresh,
 }) {
@@ -61,6 +62,7 @@ export default function DashboardHeader({
               icon="refresh"
               color="onHeader"
               label={t('common.refresh')}
+              isBusy={isRefreshing}
               onPress={onRefresh}
             />
             <GlyphButton

@@ -54,6 +54,7 @@ export default function HistoryBrowser({
           <GlyphButton
             icon="refresh"
             label={t('common.refresh')}
+            isBusy={isRefreshing}
             onPress={refresh}
           />
         </TopBar>
@@ -70,9 +71,7 @@ export default function HistoryBrowser({
           filter={filter}
           selectedRow={selectedRow}
           onPressRow={openRow}
-          refreshControl={
-            <PullToRefresh isRefreshing={isRefreshing} onRefresh={refresh} />
-          }
+          refreshControl={<PullToRefresh onRefresh={refresh} />}
           {...listProps}
         />
         {footer}

@@ -18,6 +18,7 @@ export default function StatisticsPage({ title, isFullRead, children }) {
       <GlyphButton
         icon="refresh"
         label={t('common.refresh')}
+        isBusy={isRefreshing}
         disabled={isRefreshing}
         onPress={refresh}
       />
@@ -28,9 +29,7 @@ export default function StatisticsPage({ title, isFullRead, children }) {
       <ScrollBody
         // Lets a keyboard scroll the insights that contain no control.
         tabIndex={0}
-        refreshControl={
-          <PullToRefresh isRefreshing={isRefreshing} onRefresh={refresh} />
-        }
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
       >
         <SyncNotice />
         {children}

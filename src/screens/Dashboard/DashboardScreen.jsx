@@ -51,15 +51,14 @@ export default function DashboardScreen() {
         <DashboardHeader
           cars={cars}
           car={car}
+          isRefreshing={isRefreshing}
           onSwitchServer={() => setIsSwitcherOpen(true)}
           onRefresh={refresh}
         />
         <SafeAreaView edges={['left', 'right']} style={styles.body}>
           <ScrollBody
             contentContainerStyle={styles.content}
-            refreshControl={
-              <PullToRefresh isRefreshing={isRefreshing} onRefresh={refresh} />
-            }
+            refreshControl={<PullToRefresh onRefresh={refresh} />}
           >
             <ServerErrorNotice error={cacheError} />
             {renderContent()}
