@@ -12,6 +12,8 @@ export function buildGiftedProps({ width, height }) {
     height,
     maxValue: height,
     noOfSections: 1,
+    // The library runs its JavaScript animations even when it does not show them.
+    animationDuration: 0,
     hideAxesAndRules: true,
     disableScroll: true,
     xAxisThickness: 0,
