@@ -10,8 +10,6 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|node_modules\/(react-dom|react-native-web))\//;
-// Metro bundles gifted-charts from source; only its CommonJS build, in the preview and Jest, needs tslib.
-const UNBUNDLED_DEPENDENCIES = ['tslib'];
 const SECRETS = [
   COST_WRITE_TOKEN,
   ...Object.values(TEST_LOGINS).map(login => login.secret),
@@ -95,7 +93,7 @@ function checkBundle(platform) {
       forbiddenSources: [],
       testSecrets: [],
       unusedSources: [],
-      unusedDependencies: UNBUNDLED_DEPENDENCIES,
+      unusedDependencies: [],
     },
   );
   console.log(
