@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { MINUTE_MS } from '../utils/time';
+import { MINUTE_MS, isYoungerThan } from '../utils/time';
 import { readServerSecret, writeServerSecret } from './credentials';
 
 const TOKEN_SECRET_NAME = 'costToken';
@@ -7,7 +7,7 @@ const TOKEN_ERROR_KINDS = ['costTokenRejected', 'costTokenBlocked'];
 const MISSING_ROUTE_TTL_MS = 10 * MINUTE_MS;
 
 // Spares a server without the route one 404 for every opened charge.
-const nextProbeTimeBySession = new WeakMap();
+const missingRouteTimeBySession = new WeakMap();
 
 const readToken = ({ session, keychain }) =>
   readServerSecret(keychain, session.server, TOKEN_SECRET_NAME);
@@ -18,7 +18,9 @@ const readToken = ({ session, keychain }) =>
  */
 export async function probeCostAccess(context, charge, signal) {
   const { session } = context;
-  if (Date.now() < nextProbeTimeBySession.get(session)) {
+  if (
+    isYoungerThan(missingRouteTimeBySession.get(session), MISSING_ROUTE_TTL_MS)
+  ) {
     return { access: 'readOnly' };
   }
   const token = await readToken(context);
@@ -30,7 +32,7 @@ export async function probeCostAccess(context, charge, signal) {
       return { access: 'needsToken' };
     }
     if (error.kind === 'notFound') {
-      nextProbeTimeBySession.set(session, Date.now() + MISSING_ROUTE_TTL_MS);
+      missingRouteTimeBySession.set(session, Date.now());
       return { access: 'readOnly' };
     }
     throw error;

@@ -3,7 +3,7 @@ import {
   getStateDuration,
   markStatusStale,
 } from '../analytics/staleStatus';
-import { HOUR_MS, MINUTE_MS } from '../utils/time';
+import { HOUR_MS, MINUTE_MS, isYoungerThan } from '../utils/time';
 
 const UNVERIFIED_CHARGE_MS = HOUR_MS;
 // The current-charge route resends every sample, so it is not requested on each poll.
@@ -21,7 +21,7 @@ export default function createStatusReader(client) {
     if (
       previous?.stateSince === stateSince &&
       !previous.hasEnded &&
-      fetchedAt - previous.checkedAt < VERIFY_INTERVAL_MS
+      isYoungerThan(previous.checkedAt, VERIFY_INTERVAL_MS)
     ) {
       return false;
     }

@@ -2,3 +2,9 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** A `timestamp` in the future predates a clock change, so its age is unknown. */
+export function isYoungerThan(timestamp, maxAgeMs) {
+  const ageMs = Date.now() - timestamp;
+  return ageMs >= 0 && ageMs < maxAgeMs;
+}

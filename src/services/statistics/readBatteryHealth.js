@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../utils/time';
+import { DAY_MS, isYoungerThan } from '../../utils/time';
 
 const MAX_CACHE_AGE_MS = DAY_MS;
 
@@ -16,7 +16,7 @@ export default async function readBatteryHealth(
   const cached = bypassesCache
     ? null
     : await cache.readEntry(getBatteryHealthCacheName(carId));
-  if (cached?.health && Date.now() - cached.fetchedAt < MAX_CACHE_AGE_MS) {
+  if (cached?.health && isYoungerThan(cached.fetchedAt, MAX_CACHE_AGE_MS)) {
     return cached;
   }
   const response = await client.getBatteryHealth(carId, { signal });

@@ -24,6 +24,7 @@ test('figures under a day old come from the cache', async () => {
 test.each([
   ['is absent', null],
   ['is over a day old', buildEntry(25)],
+  ['predates a clock that was set back', buildEntry(-48)],
   ['holds no figures', buildEntry(1, null)],
 ])('the server is asked when the cache entry %s', async (_, cacheEntry) => {
   expect(await readHealth(cacheEntry)).toBe(SERVER_HEALTH);
