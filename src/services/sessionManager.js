@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { selectActiveServer } from '../store/slices/serversSlice';
 import createObservable from '../utils/createObservable';
 import createServerSession from './serverSession';
@@ -5,6 +6,7 @@ import createServerSession from './serverSession';
 /** Keeps one open session for the store's active server, in `state.session`. */
 export default function createSessionManager({ store, device, queryClient }) {
   const state = createObservable({ session: null });
+  const enqueue = pLimit(1);
   let isSuspended = false;
 
   function replaceSession() {
@@ -16,6 +18,17 @@ export default function createSessionManager({ store, device, queryClient }) {
     if (previous) {
       previous.close();
       queryClient.removeQueries({ queryKey: [previous.key] });
+    }
+  }
+
+  async function runWithoutSession(task) {
+    isSuspended = true;
+    try {
+      await state.getState().session?.close();
+      await task();
+    } finally {
+      isSuspended = false;
+      replaceSession();
     }
   }
 
@@ -34,15 +47,6 @@ export default function createSessionManager({ store, device, queryClient }) {
     state,
 
     /** Runs `task` while no session can write to the cache, then opens a new session. */
-    async runWithoutSession(task) {
-      isSuspended = true;
-      try {
-        await state.getState().session?.close();
-        await task();
-      } finally {
-        isSuspended = false;
-        replaceSession();
-      }
-    },
+    runWithoutSession: task => enqueue(runWithoutSession, task),
   };
 }

@@ -107,3 +107,13 @@ test('a locked keychain leaves the saved servers unchanged', async () => {
   ).rejects.toMatchObject({ kind: 'keychainUnavailable' });
   expect(runtime.store.getState()).toBe(expectedState);
 });
+
+test('no session can write during the second of two overlapping suspensions', async () => {
+  const { runWithoutSession } = runtime.sessions;
+  const firstSuspension = runWithoutSession(() => {});
+  const secondSuspension = runWithoutSession(async () => {
+    await firstSuspension;
+    await getSession().cache.writeEntries({ cars: {} });
+  });
+  await expect(secondSuspension).rejects.toMatchObject({ kind: 'cancelled' });
+});
