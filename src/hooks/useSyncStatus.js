@@ -1,5 +1,6 @@
 import {
   calculateProgress,
+  getCurrentAsOf,
   getUnreadableCounts,
 } from '../services/history/historyIndex';
 import useHistory from './useHistory';
@@ -17,7 +18,7 @@ export default function useSyncStatus() {
     isComplete: index && index.unreadWindows.length === 0,
     hasPendingMonths: index?.pendingWindows.length > 0,
     progress: index ? calculateProgress(index, car) : 0,
-    syncedAt: index?.syncedAt ?? null,
+    syncedAt: index && getCurrentAsOf(index),
     unreadableCounts: index
       ? getUnreadableCounts(index)
       : { drives: 0, charges: 0 },

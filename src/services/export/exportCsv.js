@@ -1,4 +1,5 @@
 import { getDayKey, rangesOverlap } from '../../utils/calendar';
+import { getCurrentAsOf } from '../history/historyIndex';
 import readFilteredRows from '../logbook/readFilteredRows';
 import buildCsv from './buildCsv';
 import { buildChargeColumns, buildDriveColumns } from './csvColumns';
@@ -16,7 +17,7 @@ async function syncNewestRows(history, { range = {}, isOffline }) {
     await history.sync();
   }
   const { error, index } = history.state.getState();
-  const syncedAt = index?.syncedAt;
+  const syncedAt = index && getCurrentAsOf(index);
   const isOutdated =
     (isOffline || error) &&
     syncedAt &&

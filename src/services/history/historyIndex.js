@@ -97,3 +97,6 @@ export function calculateProgress(index, car) {
     (countRows(index, 'drives') - pendingCount) / (car.driveCount || 1),
   );
 }
+
+/** Returns the time after which the server may hold rows that the cache lacks, or null before any read. */
+export const getCurrentAsOf = index => index.syncedAt ?? index.recentReadAt;

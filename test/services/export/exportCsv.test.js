@@ -5,7 +5,12 @@ import exportCsv from '../../../src/services/export/exportCsv';
 import { createCarLogbook } from '../../../src/services/logbook/carLogbook';
 import { DAY_MS } from '../../../src/utils/time';
 import { createTestDevice } from '../../support/testDevice';
-import { NOW, createSyncedHistory } from '../history/historyHarness';
+import {
+  NOW,
+  createSyncedHistory,
+  openHistory,
+  startTestLogger,
+} from '../history/historyHarness';
 
 const startAt = new Date(2027, 0, 18, 3, 0).getTime();
 
@@ -105,6 +110,23 @@ test('evicted drives are reported missing when the server is down', async () => 
 test('the time since the last sync is reported missing when offline', async () => {
   const { history } = await createSyncedHistory();
   expect(await runExport(history, { isOffline: true })).toMatchObject({
+    isComplete: false,
+    missingRanges: [{ from: NOW }],
+  });
+});
+
+test('the time since an interrupted first sync is reported missing when offline', async () => {
+  const logger = await startTestLogger();
+  const history = await openHistory(logger);
+  // Only the oldest window of drives has no startDate.
+  logger.setInterceptor((request, response, next) =>
+    request.path.endsWith('/drives') && !request.query.startDate
+      ? response.sendStatus(502)
+      : next(),
+  );
+  await history.sync();
+  const filter = { range: { from: NOW - DAY_MS } };
+  expect(await runExport(history, { isOffline: true, filter })).toMatchObject({
     isComplete: false,
     missingRanges: [{ from: NOW }],
   });
