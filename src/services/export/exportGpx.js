@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { XMLBuilder } from 'fast-xml-parser';
 import { isNoResponseError } from '../../api/errorKinds';
+import fetchRowDetail from '../history/fetchRowDetail';
 import mapChunks from './mapChunks';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
@@ -37,7 +38,14 @@ export async function buildGpx({ title, points, signal, onProgress }) {
 /** Resolves with every logged point of `drive`, or null when the server does not respond. */
 async function fetchAllPoints({ client, car, drive, signal }) {
   try {
-    return (await client.getDetail('drives', car, drive.id, { signal })).points;
+    const { points } = await fetchRowDetail({
+      client,
+      car,
+      kind: 'drives',
+      row: drive,
+      signal,
+    });
+    return points;
   } catch (error) {
     if (isNoResponseError(error)) {
       return null;

@@ -1,5 +1,6 @@
 import { thinChargePoints, thinDrivePoints } from '../../analytics/thinning';
 import { SECOND_MS } from '../../utils/time';
+import fetchRowDetail from './fetchRowDetail';
 
 const THIN_POINTS = { drives: thinDrivePoints, charges: thinChargePoints };
 
@@ -14,6 +15,9 @@ export default function createDetailReader({
   detailCache,
   onCacheError,
 }) {
+  const fetchDetail = (kind, row, signal) =>
+    fetchRowDetail({ client, car: getCar(), kind, row, signal });
+
   async function saveDetail(kind, detailRow, points) {
     await detailCache.writePoints(kind, detailRow, points);
     if (kind === 'charges') {
@@ -29,7 +33,7 @@ export default function createDetailReader({
     // Without date filters the list holds only the newest rows. A charge's detail
     // is small enough to request instead; a drive's is not.
     if (ignoresDateFilters && kind === 'charges') {
-      return (await client.getDetail(kind, getCar(), row.id, { signal })).row;
+      return (await fetchDetail(kind, row, signal)).row;
     }
     // Stored times have fractions of a second, which responses cut off.
     const dateFilter = {
@@ -51,7 +55,7 @@ export default function createDetailReader({
         detailCache.markOpened(kind, row).catch(onCacheError);
         return cachedPoints;
       }
-      const detail = await client.getDetail(kind, getCar(), row.id, { signal });
+      const detail = await fetchDetail(kind, row, signal);
       const points = THIN_POINTS[kind](detail.points);
       saveDetail(kind, detail.row, points).catch(onCacheError);
       return points;

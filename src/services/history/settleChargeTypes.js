@@ -1,5 +1,6 @@
 import { isChargeTypeAmbiguous } from '../../analytics/chargeType';
 import { isQueryError } from '../../api/errorKinds';
+import fetchRowDetail from './fetchRowDetail';
 import { listMonths } from './historyIndex';
 
 // Bounds the downloads for a car whose usual AC power lies in the ambiguous band.
@@ -7,9 +8,19 @@ const MAX_REQUESTS_PER_SYNC = 200;
 
 async function fetchChargeType({ client, car, signal }, charge) {
   try {
-    return (await client.getDetail('charges', car, charge.id, { signal })).row
-      .type;
+    const { row } = await fetchRowDetail({
+      client,
+      car,
+      kind: 'charges',
+      row: charge,
+      signal,
+    });
+    return row.type;
   } catch (error) {
+    if (error.kind === 'rowReplaced') {
+      // The next full read brings the charge's new id.
+      return null;
+    }
     if (isQueryError(error)) {
       // getCars rejects if the database is down. Otherwise the samples are
       // unreadable for good, and the estimate becomes the answer.
@@ -36,9 +47,9 @@ export default async function settleChargeTypes(context) {
     charge => isChargeTypeAmbiguous(charge) && isUnsettled(charge.startAt),
   );
   for (const charge of unsettledCharges.slice(0, MAX_REQUESTS_PER_SYNC)) {
-    await store.saveChargeType({
-      startAt: charge.startAt,
-      type: await fetchChargeType(context, charge),
-    });
+    const type = await fetchChargeType(context, charge);
+    if (type) {
+      await store.saveChargeType({ startAt: charge.startAt, type });
+    }
   }
 }

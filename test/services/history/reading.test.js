@@ -99,6 +99,17 @@ test('offline, a read names the dates of the evicted drives', async () => {
 });
 
 describe('details', () => {
+  test.each(['drives', 'charges'])(
+    'the points of %s are refused when the id now belongs to another row',
+    async kind => {
+      const { history } = await createSyncedHistory();
+      const [row, otherRow] = (await readRows(history))[kind];
+      await expect(
+        history.readPoints(kind, { ...row, id: otherRow.id }),
+      ).rejects.toMatchObject({ kind: 'rowReplaced' });
+    },
+  );
+
   test('refreshing a row stores its new address', async () => {
     const { logger, history } = await createSyncedHistory();
     const row = (await readRows(history)).drives.at(-1);
