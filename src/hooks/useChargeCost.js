@@ -36,9 +36,12 @@ export default function useChargeCost({ carId, id }) {
   });
   const teslaMateUrl = useCachedQuery({
     name: 'teslaMateUrl',
-    fetchData: session.client.getTeslaMateUrl,
+    // The cache reads back only objects.
+    fetchData: async options => ({
+      url: await session.client.getTeslaMateUrl(options),
+    }),
     staleTime: MINUTE_MS,
-  }).data;
+  }).data?.url;
 
   return {
     ...data,
