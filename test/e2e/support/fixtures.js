@@ -23,7 +23,7 @@ const test = baseTest.extend({
   /** The app's driver. Every flow that uses it is audited for leaks and crashes. */
   async app({ page, baseURL, allowedOrigins }, provide) {
     const app = createAppDriver(page);
-    const assertNothingLeaked = startLeakAudit({
+    const assertNothingLeaked = await startLeakAudit({
       page,
       app,
       baseURL,

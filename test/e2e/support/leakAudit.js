@@ -1,5 +1,7 @@
+const { readFile } = require('fs/promises');
 const { expect } = require('@playwright/test');
 const { COST_WRITE_TOKEN, TEST_LOGINS } = require('../../../dev/testLogins');
+const { installStateProbe } = require('./installStateProbe');
 
 const SECRETS = [
   ...Object.values(TEST_LOGINS).map(login => login.secret),
@@ -10,13 +12,34 @@ const SECRETS = [
 const isCostWrite = ({ method, url }) =>
   method === 'put' && url.endsWith('/cost');
 
-/** Records what `page` sends and logs. Returns a function that asserts the privacy rules. */
-function startLeakAudit({ page, app, baseURL, allowedOrigins }) {
+const containsSecret = text => SECRETS.some(secret => text.includes(secret));
+
+const readDownload = async download =>
+  download.suggestedFilename() +
+  (await readFile(await download.path(), 'utf8'));
+
+/**
+ * Records what `page` sends, logs, shares and holds in memory. Resolves with a
+ * function that asserts the privacy rules.
+ */
+async function startLeakAudit({ page, app, baseURL, allowedOrigins }) {
   const serverRequests = [];
   const externalUrls = [];
   const logLines = [];
   const uncaughtErrors = [];
+  const downloads = [];
+  const probedTexts = {
+    reduxStates: [],
+    queryKeys: [],
+    queryErrors: [],
+    glances: [],
+  };
 
+  await page.exposeFunction('recordAuditedText', (source, text) => {
+    probedTexts[source].push(text);
+  });
+  await page.addInitScript(installStateProbe);
+  page.on('download', download => downloads.push(download));
   page.on('request', request => {
     if (request.url() === `${baseURL}/relay`) {
       serverRequests.push(request.postDataJSON());
@@ -33,12 +56,17 @@ function startLeakAudit({ page, app, baseURL, allowedOrigins }) {
   return async function assertNothingLeaked() {
     const urls = serverRequests.map(request => request.url);
     const screenText = await page.locator('body').innerText();
-    const exposedText = JSON.stringify([
-      await app.readStorage(),
+    const textsBySource = {
+      ...probedTexts,
+      exportedFiles: await Promise.all(downloads.map(readDownload)),
+      storage: Object.entries(await app.readStorage()).flat(),
       urls,
       logLines,
-      screenText,
-    ]);
+      screen: [screenText],
+    };
+    const leakingSources = Object.keys(textsBySource).filter(source =>
+      textsBySource[source].some(containsSecret),
+    );
 
     expect(uncaughtErrors).toEqual([]);
     expect(screenText).not.toMatch(/\bNaN\b|\bundefined\b|Invalid Date/);
@@ -52,7 +80,11 @@ function startLeakAudit({ page, app, baseURL, allowedOrigins }) {
         request => request.method !== 'get' && !isCostWrite(request),
       ),
     ).toEqual([]);
-    expect(SECRETS.filter(secret => exposedText.includes(secret))).toEqual([]);
+    expect(
+      probedTexts.reduxStates,
+      'installStateProbe must find the runtime',
+    ).not.toEqual([]);
+    expect(leakingSources, `Secret found in: ${leakingSources}`).toEqual([]);
   };
 }
 
