@@ -117,3 +117,10 @@ test('battery health is the same from both unit sets', async () => {
     await serveRecording('mi/battery-health.json').getBatteryHealth(1),
   ).toEqual(matchApproximately(expectedHealth));
 });
+
+test('an empty geofence is absent', async () => {
+  const status = await readEditedStatus('km/status-online.json', data => {
+    data.status.car_geodata.geofence = '';
+  });
+  expect(status.geofence).toBeNull();
+});

@@ -180,6 +180,23 @@ test('a vertical drag on a chart scrolls the page', async ({
     .toBeLessThan(initialBox.y);
 });
 
+test('a vertical drag on the map scrolls the page', async ({
+  app,
+  detail,
+  logger,
+  page,
+}) => {
+  await page.setViewportSize({ ...page.viewportSize(), height: 600 });
+  await openDrive({ app, detail, logger });
+  const map = detail.getMap();
+
+  const initialBox = await dragFinger(page, map, { deltaY: -100 });
+
+  await expect
+    .poll(async () => (await map.boundingBox()).y)
+    .toBeLessThan(initialBox.y);
+});
+
 test('the cursor shows only while the mouse is over a chart', async ({
   app,
   detail,

@@ -192,3 +192,19 @@ test('links that name no saved server are ignored', async ({
   await app.pressButton('Back');
   await expect(app.getButton('Switch server')).toContainText('Garage');
 });
+
+test('the widget’s link opens its own car while another is chosen', async ({
+  app,
+  page,
+  startLogger,
+}) => {
+  await app.launchWithServer(
+    await startLogger({ carNames: ['Pebble', 'Comet'], driveCount: 20 }),
+  );
+  await expect.poll(() => readGlance(page)).not.toBeNull();
+  await app.pressButton('Car');
+  await app.pressButton('Comet');
+  await expect(app.getButton('Car')).toContainText('Comet');
+  await openUrl(page, (await readGlance(page)).deepLink);
+  await expect(app.getButton('Car')).toContainText('Pebble');
+});

@@ -209,3 +209,14 @@ test('a server with no cars says so', async ({ app, startLogger }) => {
   await app.launchWithServer(await startLogger({ carNames: [] }));
   await expect(app.getText('No cars on this server')).toBeVisible();
 });
+
+test('the editor says that the API token does not protect reads', async ({
+  page,
+  app,
+}) => {
+  await openEditor(page, app);
+  await app.chooseOption('Bearer token');
+  await expect(
+    app.getText(/API token does not protect your data/),
+  ).toBeVisible();
+});
