@@ -4,6 +4,16 @@ const CREDENTIAL_KINDS = [
   'proxyRejected',
   'credentialsMissing',
 ];
+const TRANSIENT_KINDS = [
+  ...NO_RESPONSE_KINDS,
+  'gateway',
+  'serverError',
+  'emptyResponse',
+  'httpError',
+  'invalidResponse',
+  'keychainUnavailable',
+  'storageWrite',
+];
 const ADDRESS_KINDS = ['notFound', 'teslaMateWeb', 'tls'];
 
 export const isAddressError = error => ADDRESS_KINDS.includes(error?.kind);
@@ -18,3 +28,6 @@ export const isCancellation = error => error?.kind === 'cancelled';
 
 /** The server was reached and reported that its own query failed. */
 export const isQueryError = error => error?.kind === 'serverError';
+
+/** The same request can succeed later without the owner changing a setting. */
+export const isTransientError = error => TRANSIENT_KINDS.includes(error?.kind);

@@ -1,12 +1,15 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { rangesOverlap } from '../utils/calendar';
+import { isTransientError } from '../api/errorKinds';
+import { MINUTE_MS } from '../utils/time';
 import useCarStatus from './useCarStatus';
 import useConnection from './useConnection';
-import { getHistoryQueryKey } from './useHistoryQuery';
 import useIsForeground from './useIsForeground';
+import useObservable from './useObservable';
+import { POLL_INTERVAL_MS } from './usePolling';
 import useSession from './useSession';
 import useToday from './useToday';
+
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /**
  * Changes whenever a drive or charge may have ended. The odometer covers a drive
@@ -18,47 +21,53 @@ function selectActivityMarker({ state, odometerKm }) {
     : `parked at ${odometerKm}`;
 }
 
-/** Cancels first: invalidation alone lets a first read finish on outdated rows. */
-async function reloadQueries(queryClient, filters) {
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+/** Returns the delay before a failed sync is repeated, doubling each time, or null. */
+function selectRetryDelay({ isSyncing, error, failedSyncCount }) {
+  return !isSyncing && failedSyncCount > 0 && isTransientError(error)
+    ? Math.min(
+        POLL_INTERVAL_MS * 2 ** (failedSyncCount - 1),
+        MAX_RETRY_DELAY_MS,
+      )
+    : null;
 }
 
-/** Syncs `car`'s history when it may have changed, and reloads the affected queries. */
+/** Syncs `car`'s history when it may have changed, and after a failure. */
 export default function useHistorySync(car) {
-  const session = useSession();
-  const queryClient = useQueryClient();
-  const history = session.getHistory(car);
+  const { connection, getHistory } = useSession();
+  const history = getHistory(car);
   const isForeground = useIsForeground();
-  const { hasNetwork, error } = useConnection();
+  const { hasNetwork, error: connectionError } = useConnection();
   const activityMarker = useCarStatus(car.id, selectActivityMarker).data;
-  const canSync = isForeground && hasNetwork && !error;
+  const retryDelayMs = useObservable(history.state, selectRetryDelay);
+  const isActive = isForeground && hasNetwork;
+  const canSync = isActive && !connectionError;
   const today = useToday();
 
   // `today` is a dependency because a day's totals are unknown until a sync has read it.
   useEffect(() => {
-    if (canSync) {
+    if (isActive && !connection.getState().error) {
       history.sync();
     }
-  }, [history, canSync, today]);
+  }, [history, connection, isActive, today]);
+
+  // A sync's own requests can set and clear `connectionError`. Syncing again would loop.
+  useEffect(() => {
+    if (canSync && !history.state.getState().isSyncing) {
+      history.sync();
+    }
+  }, [history, canSync]);
+
+  useEffect(() => {
+    if (!canSync || retryDelayMs === null) {
+      return undefined;
+    }
+    const timer = setTimeout(() => history.sync(), retryDelayMs);
+    return () => clearTimeout(timer);
+  }, [history, canSync, retryDelayMs]);
 
   useEffect(() => {
     if (activityMarker) {
       history.reportActivity(activityMarker);
     }
   }, [history, activityMarker]);
-
-  useEffect(() => {
-    let handledRange = history.state.getState().changedRange;
-    return history.state.subscribe(({ changedRange }) => {
-      if (changedRange !== handledRange) {
-        handledRange = changedRange;
-        reloadQueries(queryClient, {
-          queryKey: getHistoryQueryKey(session, car.id),
-          predicate: query =>
-            rangesOverlap(query.meta.getRange(query.state.data), changedRange),
-        });
-      }
-    });
-  }, [history, queryClient, session, car.id]);
 }

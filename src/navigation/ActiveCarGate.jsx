@@ -1,13 +1,32 @@
-import { Fragment } from 'react';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import PanelSkeleton from '../components/common/PanelSkeleton';
 import Page from '../components/layout/Page';
 import ScrollBody from '../components/layout/ScrollBody';
 import useActiveCar from '../hooks/useActiveCar';
 
-/** Lets the screen inside rely on useActiveCar, and resets it when the car changes. */
+/**
+ * Lets the screen inside rely on useActiveCar. When that car leaves the server the
+ * screen closes, because its params hold the car's rows.
+ */
 export default function ActiveCarGate({ children }) {
   const car = useActiveCar();
-  if (!car) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [openedCarId] = useState(car?.id);
+  const hasCarChanged = !car || car.id !== openedCarId;
+
+  useEffect(() => {
+    if (hasCarChanged && isFocused) {
+      navigation.dispatch(StackActions.popToTop());
+    }
+  }, [hasCarChanged, isFocused, navigation]);
+
+  if (hasCarChanged) {
     return (
       <Page>
         <ScrollBody>
@@ -16,5 +35,5 @@ export default function ActiveCarGate({ children }) {
       </Page>
     );
   }
-  return <Fragment key={car.id}>{children}</Fragment>;
+  return children;
 }

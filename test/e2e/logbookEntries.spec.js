@@ -64,6 +64,26 @@ test('a newly tagged drive leaves the "No tag" filter', async ({ app }) => {
   await expect(app.getText('5 drives shown')).toBeVisible();
 });
 
+test('a rule keeps tagging its route after a place is renamed', async ({
+  app,
+  page,
+}) => {
+  await openNewestCommute(app);
+  await app.pressButton('Add route rule');
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: 'Commute' })
+    .click();
+  await app.pressButton('Save');
+  logger
+    .getDrives(1)
+    .filter(drive => drive.endAddress === 'Work')
+    .forEach(({ id }) => logger.updateDrive(1, id, { endAddress: 'Office' }));
+  await relaunchAfterSave({ app, page }, 'anchorAt');
+  await app.pressButton('Drives');
+  await expect(app.getButton(/^Home → Office.*Commute/)).toHaveCount(2);
+});
+
 test('a long press selects a drive', async ({ app }) => {
   await app.pressButton('Drives');
   await app.getButton(/^Work → Home/).click({ delay: 1500 });

@@ -1,13 +1,17 @@
 import useActiveCar from '../../hooks/useActiveCar';
 import useCars from '../../hooks/useCars';
 import useConnection from '../../hooks/useConnection';
+import useHistoryInvalidation from '../../hooks/useHistoryInvalidation';
 import useHistorySync from '../../hooks/useHistorySync';
+import usePlaceRenames from '../../hooks/usePlaceRenames';
 import usePolling from '../../hooks/usePolling';
 import useStatusPolling from '../../hooks/useStatusPolling';
 
 function CarUpdates({ car }) {
   useStatusPolling(car.id);
   useHistorySync(car);
+  useHistoryInvalidation(car);
+  usePlaceRenames(car);
   return null;
 }
 

@@ -22,6 +22,8 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
     isSyncing: false,
     isRepairing: false,
     error: null,
+    // Consecutive syncs that failed.
+    failedSyncCount: 0,
   });
   const getCar = () => state.getState().car;
   const store = createHistoryStore({
@@ -61,11 +63,15 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
         state.setState({ changedRange: {} });
       }
       await settleChargeTypes(context);
+      state.setState({ failedSyncCount: 0 });
     } catch (error) {
       // Stops the requests that ran alongside the failed one.
       controller.abort();
       reportError(error);
-      state.setState({ isSyncing: false });
+      state.setState({
+        isSyncing: false,
+        failedSyncCount: state.getState().failedSyncCount + 1,
+      });
     }
   }
 

@@ -8,6 +8,7 @@ import {
   getTimeZoneSignature,
   isFullReadDue,
 } from './fullReadPolicy';
+import hasRewrittenRows from './hasRewrittenRows';
 import { countRows } from './historyIndex';
 import {
   END_MONTH,
@@ -119,16 +120,18 @@ export default async function syncHistory({
   ]);
   onCarFetched(car);
 
+  const rowsByKind = { drives: drives.rows, charges: charges.rows };
+  if (await hasRewrittenRows(store, recentWindow, rowsByKind)) {
+    // Saved before the rows are replaced, so that an interruption leaves the full read due.
+    await store.updateIndex({ fullRead: null });
+  }
+
   const context = { client, car, store, signal };
   const { unreadWindows } = store.getIndex();
   const skippedWindow = getSkippedWindow(store.getIndex(), recentWindow);
   await store.replaceWindow(
     recentWindow,
-    {
-      drives: drives.rows,
-      charges: charges.rows,
-      gaps: [...drives.gaps, ...charges.gaps],
-    },
+    { ...rowsByKind, gaps: [...drives.gaps, ...charges.gaps] },
     {
       ignoresDateFilters: drives.ignoresDateFilters,
       recentReadAt: now,

@@ -36,6 +36,7 @@ const logbookSchema = object({
     startAddress: string().required(),
     endAddress: string().required(),
     tag: string().required().oneOf(TAGS),
+    anchorAt: timestamp.optional(),
   }),
   customTrips: buildListSchema({
     from: timestamp,
@@ -44,6 +45,7 @@ const logbookSchema = object({
   }),
   prices: buildListSchema({
     address: string().required(),
+    anchorAt: timestamp.optional(),
     pricePerKwh,
     offPeak: object({
       pricePerKwh,

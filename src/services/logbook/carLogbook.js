@@ -7,7 +7,7 @@ export const createCarLogbook = () => ({
   tags: {},
   notes: {},
   tripNames: {},
-  // `{ startAddress, endAddress, tag }`
+  // `{ startAddress, endAddress, tag }`. findPlaceUpdates adds `anchorAt` to rules and prices.
   rules: [],
   // `{ from, to, name }`
   customTrips: [],

@@ -19,6 +19,12 @@ function createCarReducer(update) {
   };
 }
 
+function findItem(logbook, listName, item) {
+  return logbook[listName].find(savedItem =>
+    LIST_MATCHERS[listName](savedItem, item),
+  );
+}
+
 function removeItem(logbook, listName, item) {
   logbook[listName] = logbook[listName].filter(
     savedItem => !LIST_MATCHERS[listName](savedItem, item),
@@ -80,6 +86,16 @@ const logbookSlice = createSlice({
     removePrice: createCarReducer((logbook, { address }) =>
       removeItem(logbook, 'prices', { address }),
     ),
+    /** `updates` come from findPlaceUpdates. An item that the new address already has is kept. */
+    applyPlaceUpdates: createCarReducer((logbook, { updates }) => {
+      for (const { listName, item, changes } of updates) {
+        const savedItem = findItem(logbook, listName, item);
+        const targetItem = findItem(logbook, listName, { ...item, ...changes });
+        if (savedItem && (!targetItem || targetItem === savedItem)) {
+          Object.assign(savedItem, changes);
+        }
+      }
+    }),
     restoreLogbook: createCarReducer((logbook, { restoredLogbook }) =>
       Object.assign(logbook, mergeLogbooks(logbook, restoredLogbook)),
     ),
@@ -97,6 +113,7 @@ const logbookSlice = createSlice({
 });
 
 export const {
+  applyPlaceUpdates,
   removeCustomTrip,
   removePrice,
   removeRule,
