@@ -57,7 +57,7 @@ test('leaving the app hides the screen and its open dialog', async ({
 
   await page.evaluate(() => window.standIn.leaveApp());
 
-  expect(await isPainted(dialogTitle)).toBe(false);
+  expect(await dialogTitle.count()).toBe(0);
   expect(await isPainted(app.getText('Pebble'))).toBe(false);
   await expect(page.getByRole('heading')).toHaveCount(0);
 });

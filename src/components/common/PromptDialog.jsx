@@ -3,20 +3,17 @@ import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   View,
-  useWindowDimensions,
 } from 'react-native';
-import { Modal, Portal, useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLayoutSize from '../../hooks/useLayoutSize';
+import { useTheme } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import ActionButton from './ActionButton';
+import ModalWindow from './ModalWindow';
+import Panel from './Panel';
 import Typography from './Typography';
-
-const MAX_WIDTH = 440;
-const WIDTH_RATIO = 0.9;
-const MIN_VERTICAL_MARGIN = 8;
 
 /** A modal question or small form. Render it only while it is open. */
 export default function PromptDialog({
@@ -32,15 +29,6 @@ export default function PromptDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
-  const [viewportSize, onViewportLayout] = useLayoutSize();
-  const { width, height } = viewportSize ?? windowSize;
-  // In points, because on iOS Paper puts `width` and the maximum sizes on different views.
-  const dialogSize = {
-    width: Math.min(width * WIDTH_RATIO, MAX_WIDTH),
-    maxHeight: height - insets.top - insets.bottom - 2 * MIN_VERTICAL_MARGIN,
-  };
 
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
   useLayoutEffect(() => {
@@ -48,31 +36,23 @@ export default function PromptDialog({
   }, []);
 
   return (
-    <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={styles.viewport}
-          onLayout={onViewportLayout}
-        >
-          <Modal
-            visible
-            onDismiss={onDismiss}
-            overlayAccessibilityLabel={t('common.close')}
-            contentContainerStyle={[
-              styles.dialog,
-              dialogSize,
-              { backgroundColor: colors.card },
-            ]}
-          >
+    <ModalWindow label={title} onDismiss={onDismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
+        <SafeAreaView style={styles.viewport}>
+          <Panel style={styles.dialog}>
             {/* The title scrolls too, which leaves room for a field above a landscape keyboard. */}
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              <Typography role="heading" variant="title">
+              <Typography
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={1.6}
+              >
                 {title}
               </Typography>
               {message ? (
@@ -96,16 +76,37 @@ export default function PromptDialog({
                 />
               )}
             </View>
-          </Modal>
-        </View>
+          </Panel>
+          {/* Takes taps outside the panel. Screen readers and keyboards use Cancel. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={onDismiss}
+          />
+        </SafeAreaView>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  dialog: { alignSelf: 'center', borderRadius: 24 },
+  backdrop: { flex: 1 },
+  viewport: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  dialog: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    padding: 0,
+    borderRadius: 24,
+  },
   content: { gap: 12, padding: 24, paddingBottom: 12 },
   actions: {
     flexDirection: 'row',

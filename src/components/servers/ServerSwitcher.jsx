@@ -5,14 +5,15 @@ import BottomSheet, {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { SCREEN_PADDING } from '../../config/metrics';
-import useBackButton from '../../hooks/useBackButton';
 import { selectServers } from '../../store/slices/serversSlice';
 import ActionButton from '../common/ActionButton';
 import GlyphButton from '../common/GlyphButton';
+import ModalWindow from '../common/ModalWindow';
 import Typography from '../common/Typography';
 import ServerSummary from './ServerSummary';
 
@@ -43,62 +44,71 @@ export default function ServerSwitcher({ onClose }) {
     (useWindowDimensions().width - MAX_SHEET_WIDTH) / 2,
   );
 
-  useBackButton(onClose);
-
   function openScreen(name) {
     onClose();
     navigation.navigate(name);
   }
 
   return (
-    <BottomSheet
-      enablePanDownToClose
-      onClose={onClose}
-      topInset={insets.top}
-      backdropComponent={Backdrop}
-      // The default handle and background announce themselves as sliders, in English.
-      handleComponent={null}
-      backgroundComponent={null}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      style={[styles.sheet, { marginHorizontal, backgroundColor: colors.card }]}
-    >
-      <BottomSheetScrollView
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: insets.bottom + SCREEN_PADDING },
-        ]}
-      >
-        <View style={[styles.handle, { backgroundColor: colors.muted }]} />
-        <View style={styles.heading}>
-          <Typography role="heading" variant="title">
-            {t('servers.title')}
-          </Typography>
-          <GlyphButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </View>
-        {servers.map(server => (
-          <ServerSummary key={server.id} server={server} onPress={onClose} />
-        ))}
-        <View style={styles.actions}>
-          <ActionButton
-            mode="contained-tonal"
-            label={t('servers.manage')}
-            style={styles.action}
-            onPress={() => openScreen('Servers')}
-          />
-          <ActionButton
-            label={t('servers.add')}
-            style={styles.action}
-            onPress={() => openScreen('ServerEditor')}
-          />
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <ModalWindow label={t('servers.title')} onDismiss={onClose}>
+      <GestureHandlerRootView>
+        <BottomSheet
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top}
+          backdropComponent={Backdrop}
+          // The default handle and background announce themselves as sliders, in English.
+          handleComponent={null}
+          backgroundComponent={null}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          style={[
+            styles.sheet,
+            { marginHorizontal, backgroundColor: colors.card },
+          ]}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: insets.bottom + SCREEN_PADDING },
+            ]}
+          >
+            <View style={[styles.handle, { backgroundColor: colors.muted }]} />
+            <View style={styles.heading}>
+              <Typography role="heading" variant="title">
+                {t('servers.title')}
+              </Typography>
+              <GlyphButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            {servers.map(server => (
+              <ServerSummary
+                key={server.id}
+                server={server}
+                onPress={onClose}
+              />
+            ))}
+            <View style={styles.actions}>
+              <ActionButton
+                mode="contained-tonal"
+                label={t('servers.manage')}
+                style={styles.action}
+                onPress={() => openScreen('Servers')}
+              />
+              <ActionButton
+                label={t('servers.add')}
+                style={styles.action}
+                onPress={() => openScreen('ServerEditor')}
+              />
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </ModalWindow>
   );
 }
 
