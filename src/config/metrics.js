@@ -9,3 +9,4 @@ export const WIDE_CONTENT_WIDTH = 1280;
 
 /** From this window width, a list and its detail are shown side by side. */
 export const SPLIT_VIEW_MIN_WIDTH = 800;
+export const LIST_PANE_WIDTH = 400;

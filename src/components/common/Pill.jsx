@@ -21,10 +21,14 @@ export default function Pill({
           { backgroundColor: isSelected ? colors.primary : colors.tint },
         ]}
       >
-        {icon && <Glyph name={icon} size={16} color={contentColor} />}
-        <Typography variant="label" color={contentColor} style={styles.label}>
-          {label}
-        </Typography>
+        {icon && (
+          <Glyph name={icon} size={label ? 16 : 20} color={contentColor} />
+        )}
+        {label ? (
+          <Typography variant="label" color={contentColor} style={styles.label}>
+            {label}
+          </Typography>
+        ) : null}
       </View>
     </Tappable>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { LIST_PANE_WIDTH } from '../../config/metrics';
 import useRefresh from '../../hooks/useRefresh';
 import EmptyMessage from '../common/EmptyMessage';
 import GlyphButton from '../common/GlyphButton';
@@ -10,7 +11,6 @@ import TopBar from '../layout/TopBar';
 import CsvExportButton from '../logbook/CsvExportButton';
 import FilterBar from './FilterBar';
 import HistoryList from './HistoryList';
-import PlaceSearchField from './PlaceSearchField';
 
 /**
  * A filtered list with, on wide windows, the detail of `selection` (see
@@ -33,22 +33,12 @@ export default function HistoryBrowser({
   const { colors } = useTheme();
   const { refresh, isRefreshing } = useRefresh();
   const { isSplitView, selectedRow, openRow } = selection;
-  const isSearching = filter.place !== undefined;
   const updateFilter = changes => onFilterChange({ ...filter, ...changes });
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <View style={isSplitView ? styles.listPane : styles.fullWidth}>
         <TopBar title={t(`history.${kind}.title`)}>
-          <GlyphButton
-            icon={isSearching ? 'magnify-close' : 'magnify'}
-            label={t(
-              isSearching ? 'history.closeSearch' : 'history.searchPlaces',
-            )}
-            onPress={() =>
-              updateFilter({ place: isSearching ? undefined : '' })
-            }
-          />
           {actions}
           <CsvExportButton kind={kind} filter={filter} />
           <GlyphButton
@@ -58,13 +48,12 @@ export default function HistoryBrowser({
             onPress={refresh}
           />
         </TopBar>
-        {isSearching && (
-          <PlaceSearchField
-            value={filter.place}
-            onChange={place => updateFilter({ place })}
-          />
-        )}
-        <FilterBar filter={filter} toggles={toggles} onChange={updateFilter} />
+        <FilterBar
+          isWrapping={isSplitView}
+          filter={filter}
+          toggles={toggles}
+          onChange={updateFilter}
+        />
         <HistoryList
           kind={kind}
           icon={icon}
@@ -96,6 +85,6 @@ export default function HistoryBrowser({
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   fullWidth: { flex: 1 },
-  listPane: { width: 400 },
+  listPane: { width: LIST_PANE_WIDTH },
   detailPane: { flex: 1, borderLeftWidth: 1 },
 });

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
     marginHorizontal: SCREEN_PADDING,
-    marginBottom: 4,
+    marginVertical: 4,
     paddingHorizontal: 16,
     borderWidth: 1,
     borderRadius: 12,

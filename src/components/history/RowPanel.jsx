@@ -1,8 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { LIST_PANE_WIDTH } from '../../config/metrics';
 import GlyphBadge from '../common/GlyphBadge';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';
+import RowFigures from './RowFigures';
+
+// The window widths, at a font scale of 1, from which the figures fit on one line
+// beside the icon, and on one line below it.
+const MIN_REGULAR_WIDTH = 360;
+const MIN_SINGLE_LINE_WIDTH = 300;
 
 /** The layout shared by drive and charge rows: a title line over a line of figures. */
 export default function RowPanel({
@@ -18,6 +25,21 @@ export default function RowPanel({
   ...panelProps
 }) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = Math.min(width, LIST_PANE_WIDTH) / fontScale;
+  const isCompact = scaledWidth < MIN_REGULAR_WIDTH;
+  const details = (
+    <>
+      <RowFigures
+        leadingFigure={leadingFigure}
+        figures={figures}
+        trailingFigure={trailingFigure}
+        isGrid={scaledWidth < MIN_SINGLE_LINE_WIDTH}
+      />
+      {children}
+    </>
+  );
+
   return (
     <Panel
       style={[
@@ -26,62 +48,33 @@ export default function RowPanel({
       ]}
       {...panelProps}
     >
-      <GlyphBadge name={icon} color={iconColor} />
-      <View style={styles.content}>
-        <View style={styles.titleLine}>
-          <Typography variant="subtitle" numberOfLines={2} style={styles.title}>
-            {title}
-          </Typography>
-          <Typography variant="caption" color="muted">
-            {timeText}
-          </Typography>
-        </View>
-        <View style={styles.figureLine}>
-          <Typography variant="label" style={styles.figure}>
-            {leadingFigure}
-          </Typography>
-          {figures.map((figure, index) => (
+      <View style={styles.header}>
+        <GlyphBadge name={icon} color={iconColor} />
+        <View style={styles.content}>
+          <View style={styles.titleLine}>
             <Typography
-              key={index}
-              variant="caption"
-              color="muted"
-              style={styles.figure}
+              variant="subtitle"
+              numberOfLines={isCompact ? 3 : 2}
+              style={styles.title}
             >
-              {figure}
+              {title}
             </Typography>
-          ))}
-          <Typography
-            variant="caption"
-            color="primary"
-            style={styles.trailingFigure}
-          >
-            {trailingFigure}
-          </Typography>
+            <Typography variant="caption" color="muted">
+              {timeText}
+            </Typography>
+          </View>
+          {!isCompact && details}
         </View>
-        {children}
       </View>
+      {isCompact && details}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: 10,
-    borderWidth: 2,
-  },
+  row: { gap: 8, padding: 10, borderWidth: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   content: { flex: 1, gap: 4 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   title: { flex: 1 },
-  figureLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 4,
-  },
-  // Minimum widths line the figures up in columns from row to row.
-  figure: { minWidth: '21%' },
-  trailingFigure: { minWidth: '26%', textAlign: 'right' },
 });

@@ -7,6 +7,7 @@ import Typography from '../common/Typography';
 export default function TopBar({ title, hasBackButton = true, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSingleWord = !title.includes(' ');
   return (
     <View style={styles.bar}>
       {hasBackButton && (
@@ -19,7 +20,10 @@ export default function TopBar({ title, hasBackButton = true, children }) {
       <Typography
         role="heading"
         variant="title"
-        numberOfLines={2}
+        // A single word shrinks to fit instead of breaking across lines.
+        numberOfLines={isSingleWord ? 1 : 2}
+        adjustsFontSizeToFit={isSingleWord}
+        minimumFontScale={0.7}
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
