@@ -50,6 +50,7 @@ function buildTheme(baseTheme, palette, cardShadow) {
       onSurface: text,
       onBackground: text,
       surfaceVariant: tint,
+      surfaceDisabled: background,
       onSurfaceVariant: muted,
       primaryContainer: tint,
       onPrimaryContainer: text,

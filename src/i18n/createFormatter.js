@@ -69,18 +69,27 @@ export default function createFormatter({ settings, locale, i18n }) {
     );
   }
 
-  function formatDuration(durationMin) {
+  /** Returns one or two `{ value, unit }` parts, the larger unit first. */
+  function splitDuration(durationMin) {
     const totalMinutes = Math.round(durationMin);
     const totalHours = Math.floor(totalMinutes / 60);
     const parts =
       totalHours >= 48
         ? { days: Math.floor(totalHours / 24), hours: totalHours % 24 }
         : { hours: totalHours, minutes: totalMinutes % 60 };
-    const text = Object.entries(parts)
-      .filter(([, count]) => count > 0)
-      .map(([unit, count]) => `${formatNumber(count)} ${translateUnit(unit)}`)
+    const entries = Object.entries(parts).filter(([, count]) => count > 0);
+    return (entries.length > 0 ? entries : [['minutes', 0]]).map(
+      ([unit, count]) => ({
+        value: formatNumber(count),
+        unit: translateUnit(unit),
+      }),
+    );
+  }
+
+  function formatDuration(durationMin) {
+    return splitDuration(durationMin)
+      .map(({ value, unit }) => `${value} ${unit}`)
       .join(' ');
-    return text || `0 ${translateUnit('minutes')}`;
   }
 
   function getUnit(kind) {
@@ -124,6 +133,7 @@ export default function createFormatter({ settings, locale, i18n }) {
     formatNumber,
     formatQuantity,
     getUnit,
+    splitDuration,
     splitQuantity,
   };
 }

@@ -18,12 +18,12 @@ export default function ChartPanel({
           role="heading"
           aria-level={2}
           variant="subtitle"
-          style={styles.text}
+          style={styles.title}
         >
           {title}
         </Typography>
         {readout ? (
-          <Typography variant="caption" color="muted" style={styles.text}>
+          <Typography variant="caption" color="muted" style={styles.readout}>
             {readout}
           </Typography>
         ) : null}
@@ -40,8 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 12,
   },
-  text: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  readout: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import useFormatter from '../../hooks/useFormatter';
 import Typography from './Typography';
 
@@ -9,17 +10,26 @@ export default function Figure({
   variant = 'headline',
   ...typographyProps
 }) {
-  const quantity = useFormatter().splitQuantity(kind, value);
-  const unitText = [quantity.unit, suffix].filter(Boolean).join(' ');
+  const { splitDuration, splitQuantity } = useFormatter();
+  const parts =
+    kind === 'duration' && Number.isFinite(value)
+      ? splitDuration(value)
+      : [splitQuantity(kind, value)];
+
+  const renderUnit = text =>
+    text ? (
+      <Typography variant="caption" color="muted">{` ${text}`}</Typography>
+    ) : null;
+
   return (
     <Typography variant={variant} {...typographyProps}>
-      {quantity.value}
-      {unitText !== '' && (
-        <Typography
-          variant="caption"
-          color="muted"
-        >{` ${unitText}`}</Typography>
-      )}
+      {parts.map((part, index) => (
+        <Fragment key={part.unit}>
+          {index === 0 ? part.value : ` ${part.value}`}
+          {renderUnit(part.unit)}
+        </Fragment>
+      ))}
+      {renderUnit(suffix)}
     </Typography>
   );
 }

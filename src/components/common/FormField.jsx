@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import { MIN_TOUCH_SIZE } from '../../config/metrics';
 import Typography from './Typography';
 
 /** A text input bound to react-hook-form. Schema messages are translation keys. */
@@ -29,6 +30,7 @@ export default function FormField({
       accessibilityLabel={t(
         isRevealed ? 'common.hideSecret' : 'common.showSecret',
       )}
+      style={styles.revealButton}
       onPress={() => setIsRevealed(!isRevealed)}
     />
   );
@@ -67,6 +69,7 @@ export default function FormField({
 }
 
 const styles = StyleSheet.create({
+  revealButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   outline: { borderRadius: 12 },
   helper: { paddingHorizontal: 4, paddingTop: 4 },
 });

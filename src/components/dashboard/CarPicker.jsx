@@ -48,7 +48,7 @@ export default function CarPicker({ cars, activeCar }) {
       }}
       itemProps={{ accessibilityRole: 'button' }}
       labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.4 }}
-      itemLabelProps={{ numberOfLines: 1 }}
+      itemLabelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
       ArrowDownIconComponent={ArrowDown}
       ArrowUpIconComponent={ArrowUp}
       TickIconComponent={Tick}
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   label: { flex: -1, fontSize: 26, fontWeight: '700' },
   item: { height: ITEM_HEIGHT, paddingHorizontal: 16 },
   list: {
-    maxWidth: 320,
+    width: 280,
     borderWidth: 0,
     borderRadius: 12,
     borderTopLeftRadius: 12,

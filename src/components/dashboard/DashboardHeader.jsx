@@ -95,7 +95,11 @@ export default function DashboardHeader({
               />
             </Tappable>
             {car && (
-              <Typography variant="caption" color="onHeaderMuted">
+              <Typography
+                variant="caption"
+                color="onHeaderMuted"
+                style={styles.age}
+              >
                 <StatusAge carId={car.id} />
               </Typography>
             )}
@@ -124,6 +128,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   editButton: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 12,
@@ -142,5 +147,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
   },
+  age: { paddingVertical: 8 },
   wideShortcuts: { width: 360 },
 });

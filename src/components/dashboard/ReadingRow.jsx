@@ -18,6 +18,6 @@ export default function ReadingRow({ readings }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 8 },
   reading: { flexGrow: 1, maxWidth: '100%', gap: 2, paddingVertical: 2 },
 });

@@ -41,12 +41,12 @@ export default function DriveDetail({ row: openedRow, hasBackButton = true }) {
         emptyMessage={t('details.drive.noPoints')}
         onRetry={refresh}
       />
+      {isLoading && <PanelSkeleton count={2} height={220} />}
+      {points?.length > 0 && <DriveCharts points={points} cursor={cursor} />}
       <PanelRow>
         <DriveEntryPanel drive={row} />
         <RouteComparisonPanel drive={row} />
       </PanelRow>
-      {isLoading && <PanelSkeleton count={2} height={220} />}
-      {points?.length > 0 && <DriveCharts points={points} cursor={cursor} />}
     </DetailFrame>
   );
 }

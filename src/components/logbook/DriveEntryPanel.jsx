@@ -5,8 +5,8 @@ import { findRule, getDriveTag, isRouteKnown } from '../../analytics/tags';
 import useLogbook from '../../hooks/useLogbook';
 import useLogbookDispatch from '../../hooks/useLogbookDispatch';
 import { tagDrives } from '../../store/slices/logbookSlice';
-import ActionButton from '../common/ActionButton';
 import Panel from '../common/Panel';
+import Pill from '../common/Pill';
 import Typography from '../common/Typography';
 import NoteDialog from './NoteDialog';
 import RuleDialog from './RuleDialog';
@@ -33,14 +33,14 @@ export default function DriveEntryPanel({ drive }) {
       />
       {note !== '' && <Typography selectable>{note}</Typography>}
       <View style={styles.actions}>
-        <ActionButton
-          mode="text"
+        <Pill
+          icon="pencil-outline"
           label={t(note ? 'logbook.notes.edit' : 'logbook.notes.add')}
           onPress={() => setOpenDialog('note')}
         />
         {isRouteKnown(drive) && (
-          <ActionButton
-            mode="text"
+          <Pill
+            icon="tag-multiple-outline"
             label={t(rule ? 'logbook.rules.edit' : 'logbook.rules.addForRoute')}
             onPress={() => setOpenDialog('rule')}
           />
@@ -57,7 +57,6 @@ export default function DriveEntryPanel({ drive }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: 4, paddingBottom: 4 },
-  // Offsets the padding of text buttons, so their labels align with the heading.
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -12 },
+  panel: { flexGrow: 1, gap: 4, paddingBottom: 12 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

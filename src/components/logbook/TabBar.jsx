@@ -26,7 +26,11 @@ export default function TabBar({ tabs, activeTab, onSelect }) {
             onPress={() => onSelect(tab)}
           >
             <Glyph name={tab.icon} color={color} />
-            <Typography variant="label" color={color}>
+            <Typography
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={1.3}
+            >
               {t(`logbook.${tab.name}.title`)}
             </Typography>
           </Tappable>
@@ -40,7 +44,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
   tab: {
     flexGrow: 1,
-    minWidth: '24%',
+    minWidth: '20%',
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 8,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import useFormatter from '../../../hooks/useFormatter';
 import Figure from '../../common/Figure';
 import Panel from '../../common/Panel';
@@ -9,6 +9,7 @@ import BatteryRing from '../BatteryRing';
 
 const CRITICAL_LEVEL = 10;
 const LOW_LEVEL = 20;
+const MIN_DETAILS_WIDTH = 116;
 
 const STATE_ICONS = {
   online: 'parking',
@@ -33,6 +34,7 @@ function getRingColor({ state, batteryLevel }) {
 export default function BatteryTile({ status }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const isCharging = status.state === 'charging';
   const stateLabel =
     isCharging && status.chargeLimit
@@ -44,7 +46,9 @@ export default function BatteryTile({ status }) {
   return (
     <Panel style={styles.tile}>
       <BatteryRing level={status.batteryLevel} color={getRingColor(status)} />
-      <View style={styles.details}>
+      <View
+        style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
+      >
         <Typography variant="caption" color="muted">
           {t('dashboard.battery.range')}
         </Typography>
@@ -72,5 +76,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: 20,
   },
-  details: { flexShrink: 1, alignItems: 'flex-start', gap: 4 },
+  details: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 4 },
 });
