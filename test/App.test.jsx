@@ -207,7 +207,7 @@ describe('mounts without a console error:', () => {
     await navigateThrough('Drives');
     await checkView('Tag drives', '0 drives selected', 'Stop tagging');
     await navigateThrough('All dates');
-    await checkView('Choose from a calendar', 'Select period', 'Apply');
+    await checkView('Choose from a calendar', 'First day', 'Apply');
     await pressButton('Export CSV');
     expect(await findText('Export drives')).toBeOnTheScreen();
   });
@@ -273,7 +273,7 @@ describe('mounts without a console error:', () => {
     });
     await launchDashboard();
     await navigateThrough('Logbook');
-    await checkView(/choose another day/, 'Select date', 'Apply');
+    await checkView(/choose another day/, 'Day', 'Apply');
     await pressElement('tab', 'Tags');
     expect(await findText('Distance by tag')).toBeOnTheScreen();
     await pressElement('tab', 'Prices');
