@@ -47,7 +47,7 @@ function renderMeasuredChart(Chart, props) {
 
 function performActions(...actionNames) {
   actionNames.forEach(actionName =>
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName },
     }),
   );
@@ -61,7 +61,7 @@ test('a line chart has a spoken summary', () => {
     xKind: 'percent',
     series: [{ points: POINTS }],
   });
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Power, chart from 10% to 80%. Lowest −5 kW, highest 150 kW.',
   );
 });
@@ -75,7 +75,7 @@ test('a series has no value inside its gap', () => {
 
   performActions('increment', 'increment', 'increment');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '50%, First —, Second 70 kW',
   });
 });
