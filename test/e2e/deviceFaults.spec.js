@@ -24,8 +24,14 @@ test('a save that fails on a full disk is shown and can be repeated', async ({
     app.getText('Couldn’t save to this device').last(),
   ).toBeVisible();
   await expect(app.getText('60%')).toBeVisible();
-  await app.setSwitches({ isDiskFull: false });
-  await app.getButton('Retry').last().click();
+  // In one task, because any queued save would succeed first and remove the button.
+  await app
+    .getButton('Retry')
+    .last()
+    .evaluate(button => {
+      window.standIn.setSwitches({ isDiskFull: false });
+      button.click();
+    });
   await expect
     .poll(async () => (await app.readStorage())['owner/servers'])
     .toContain('Garage');
