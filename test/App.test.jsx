@@ -204,6 +204,8 @@ describe('mounts without a console error:', () => {
     await launchDashboard({
       share: { shareFile: () => new Promise(() => {}) },
     });
+    // During the first sync the list gets a short page, and nothing here scrolls to the next.
+    await refreshDashboard();
     await navigateThrough('Drives');
     await checkView('Tag drives', '0 drives selected', 'Stop tagging');
     await navigateThrough('All dates');
