@@ -12,7 +12,7 @@ import { COST_WRITE_TOKEN } from '../dev/testLogins';
 import { TILES } from '../src/components/dashboard/tileTable';
 import { buildBackupFile } from '../src/services/logbook/backup';
 import { createCarLogbook } from '../src/services/logbook/carLogbook';
-import { HOUR_MS, MINUTE_MS } from '../src/utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/utils/time';
 import {
   WAIT_OPTIONS,
   createAppDevice,
@@ -35,8 +35,19 @@ jest.setTimeout(240000);
 let logger;
 let consoleMessages;
 
-const setClock = timestamp =>
-  jest.spyOn(Date, 'now').mockReturnValue(timestamp);
+/** The clock keeps running, because Animated measures its durations with Date.now. */
+function setClock(timestamp) {
+  const offsetMs = timestamp - new Date().getTime();
+  jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => new Date().getTime() + offsetMs);
+}
+
+/** An animation in progress would otherwise request frames until the real clock reaches NOW. */
+async function finishAnimations() {
+  setClock(NOW + DAY_MS);
+  await new Promise(resolve => setTimeout(resolve, 100));
+}
 
 const getRefreshControl = () => screen.UNSAFE_getByType(RefreshControl);
 
@@ -100,6 +111,7 @@ beforeEach(async () => {
 afterEach(async () => {
   cleanup();
   await logger.close();
+  await finishAnimations();
   jest.restoreAllMocks();
   expect(consoleMessages).toEqual([]);
 });
@@ -201,9 +213,11 @@ describe('mounts without a console error:', () => {
 
   test('the drive list', async () => {
     // The export dialog is open for as long as the share sheet.
-    await launchDashboard({
-      share: { shareFile: () => new Promise(() => {}) },
+    let closeShareSheet;
+    const shareSheetClosed = new Promise(resolve => {
+      closeShareSheet = resolve;
     });
+    await launchDashboard({ share: { shareFile: () => shareSheetClosed } });
     // During the first sync the list gets a short page, and nothing here scrolls to the next.
     await refreshDashboard();
     await navigateThrough('Drives');
@@ -212,6 +226,7 @@ describe('mounts without a console error:', () => {
     await checkView('Choose from a calendar', 'First day', 'Apply');
     await pressButton('Export CSV');
     expect(await findText('Export drives')).toBeOnTheScreen();
+    await act(async () => closeShareSheet());
   });
 
   test('a drive', async () => {

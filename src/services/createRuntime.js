@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import loadStore from '../store/loadStore';
-import { MINUTE_MS } from '../utils/time';
+import { MINUTE_MS, SECOND_MS } from '../utils/time';
 import createSessionManager from './sessionManager';
 
 const QUERY_DEFAULTS = {
@@ -15,10 +15,11 @@ const QUERY_DEFAULTS = {
 export default async function createRuntime(device) {
   const { store, persistence } = await loadStore(device.storage);
   const queryClient = new QueryClient({
-    // A mutation's variables can hold credentials, so none is retained after use.
+    // A mutation's variables can hold credentials, so it is dropped soon after use.
+    // With a gcTime of 0, a pending one would be checked in a busy loop.
     defaultOptions: {
       queries: QUERY_DEFAULTS,
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: SECOND_MS },
     },
   });
   const sessions = createSessionManager({ store, device, queryClient });
