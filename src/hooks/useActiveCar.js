@@ -1,17 +1,8 @@
-import { useSelector } from 'react-redux';
-import { selectChosenCarId } from '../store/slices/serversSlice';
-import useCars from './useCars';
-import useSession from './useSession';
+import { createContext, useContext } from 'react';
 
-/** Returns the chosen car, else the first that has drives, else the first, else null. */
+export const ActiveCarContext = createContext(null);
+
+/** Returns the car that the screens show, or null. */
 export default function useActiveCar() {
-  const { server } = useSession();
-  const cars = useCars().cars ?? [];
-  const chosenCarId = useSelector(state => selectChosenCarId(state, server.id));
-  return (
-    cars.find(car => car.id === chosenCarId) ??
-    cars.find(car => car.driveCount > 0) ??
-    cars[0] ??
-    null
-  );
+  return useContext(ActiveCarContext);
 }

@@ -2,6 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import useShareFile from './useShareFile';
 
+// Each step renders the dialog again.
+const PROGRESS_STEP_COUNT = 20;
+
 /**
  * Runs `buildExport({ signal, onProgress })`, which resolves with `{ file, isComplete, rowCount }`.
  * A complete file is shared at once. An incomplete or empty one stays in `result` until `shareResult`.
@@ -11,7 +14,14 @@ export default function useFileExport(buildExport) {
   const controllerRef = useRef(null);
   const share = useShareFile();
   const build = useMutation({
-    mutationFn: signal => buildExport({ signal, onProgress: setProgress }),
+    mutationFn: signal =>
+      buildExport({
+        signal,
+        onProgress: fraction =>
+          setProgress(
+            Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
+          ),
+      }),
   });
   useEffect(() => () => controllerRef.current?.abort(), []);
 

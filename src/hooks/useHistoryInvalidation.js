@@ -18,8 +18,8 @@ export default function useHistoryInvalidation(car) {
 
   useEffect(() => {
     const queryKey = getHistoryQueryKey(session, car.id);
-    let handledRange = history.state.getState().changedRange;
-    const unsubscribe = history.state.subscribe(({ changedRange }) => {
+    let handledRange = history.viewState.getState().changedRange;
+    const unsubscribe = history.viewState.subscribe(({ changedRange }) => {
       if (changedRange !== handledRange) {
         handledRange = changedRange;
         reloadQueries(queryClient, {

@@ -6,7 +6,7 @@ import useObservable from './useObservable';
 /** Returns `{ lifetime, months }` from the index alone, or null while it loads. */
 export default function useHistorySummary() {
   const months = useObservable(
-    useHistory().state,
+    useHistory().viewState,
     state => state.index?.months,
   );
   return useMemo(() => (months ? summarizeIndex({ months }) : null), [months]);

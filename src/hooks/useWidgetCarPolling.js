@@ -5,7 +5,7 @@ import {
   selectWidgetCar,
   selectWidgetServer,
 } from '../store/slices/settingsSlice';
-import useActiveCar from './useActiveCar';
+import useActiveCarQuery from './useActiveCarQuery';
 import useConnection from './useConnection';
 import useGlanceService from './useGlanceService';
 import useIsForeground from './useIsForeground';
@@ -19,7 +19,7 @@ export default function useWidgetCarPolling() {
   const server = useSelector(selectWidgetServer);
   const carId = useSelector(selectWidgetCar)?.id;
   const isOnActiveServer = useSession().server.id === server?.id;
-  const activeCar = useActiveCar();
+  const activeCar = useActiveCarQuery();
   const isForeground = useIsForeground();
   const { hasNetwork } = useConnection();
   const hasCredentialError = useObservable(service.state, state =>

@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { Fragment, useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import UnsavedDataBanner from '../components/layout/UnsavedDataBanner';
 import LockGate from '../components/lock/LockGate';
+import ActiveCarProvider from '../components/providers/ActiveCarProvider';
 import GlanceUpdates from '../components/providers/GlanceUpdates';
 import LiveUpdates from '../components/providers/LiveUpdates';
 import useIncomingLink from '../hooks/useIncomingLink';
@@ -47,6 +48,8 @@ export default function MainNavigator() {
     [colors, dark],
   );
 
+  const CarScope = session ? ActiveCarProvider : Fragment;
+
   const renderStackLayout = ({ children, navigation, state }) => (
     <>
       {children}
@@ -70,13 +73,15 @@ export default function MainNavigator() {
           theme={theme}
           documentTitle={{ enabled: false }}
         >
-          <Stack.Navigator
-            layout={renderStackLayout}
-            screenOptions={SCREEN_OPTIONS}
-          >
-            {renderScreens(session ? SERVER_SCREENS : SETUP_SCREENS)}
-            {session && renderScreens(CAR_SCREENS, renderCarLayout)}
-          </Stack.Navigator>
+          <CarScope>
+            <Stack.Navigator
+              layout={renderStackLayout}
+              screenOptions={SCREEN_OPTIONS}
+            >
+              {renderScreens(session ? SERVER_SCREENS : SETUP_SCREENS)}
+              {session && renderScreens(CAR_SCREENS, renderCarLayout)}
+            </Stack.Navigator>
+          </CarScope>
         </NavigationContainer>
         <UnsavedDataBanner />
       </LockGate>

@@ -1,9 +1,9 @@
-import { Fragment } from 'react';
+import { memo, Fragment } from 'react';
 import useFormatter from '../../hooks/useFormatter';
 import Typography from './Typography';
 
 /** A bold number with a quiet unit. `value` is in SI; `kind` is a formatter quantity. */
-export default function Figure({
+function Figure({
   kind,
   value,
   suffix,
@@ -33,3 +33,5 @@ export default function Figure({
     </Typography>
   );
 }
+
+export default memo(Figure);

@@ -1,8 +1,9 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 
 /** A decorative icon. `color` is a key of the theme's colours, or a colour value. */
-export default function Glyph({ name, size = 20, color = 'primary' }) {
+function Glyph({ name, size = 20, color = 'primary' }) {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
@@ -13,3 +14,5 @@ export default function Glyph({ name, size = 20, color = 'primary' }) {
     />
   );
 }
+
+export default memo(Glyph);

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Glyph from './Glyph';
 
-export default function GlyphBadge({
+function GlyphBadge({
   name,
   size = 36,
   color = 'primary',
@@ -18,6 +19,8 @@ export default function GlyphBadge({
     </View>
   );
 }
+
+export default memo(GlyphBadge);
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center' },

@@ -1,19 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { CARD_RADIUS } from '../../config/metrics';
+import useThemeStyles from '../../hooks/useThemeStyles';
 import Tappable from './Tappable';
 
 /** The app's card. With `onPress` it is a button. */
 export default function Panel({ style, ...viewProps }) {
-  const { colors, cardShadow } = useTheme();
+  const { background, shadow } = useThemeStyles();
   const Container = viewProps.onPress ? Tappable : View;
   return (
     <Container
-      style={[
-        styles.panel,
-        { backgroundColor: colors.card, boxShadow: cardShadow },
-        style,
-      ]}
+      style={[styles.panel, background.card, shadow, style]}
       {...viewProps}
     />
   );

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import SkeletonPlaceholder from 'react-native-skeleton-placeholder';
 import { CARD_GAP, CARD_RADIUS } from '../../config/metrics';
 
-export default function PanelSkeleton({ count = 1, height = 120 }) {
+function PanelSkeleton({ count = 1, height = 120 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // SkeletonPlaceholder measures itself only once, so a resize remounts it.
@@ -32,3 +33,5 @@ export default function PanelSkeleton({ count = 1, height = 120 }) {
     </View>
   );
 }
+
+export default memo(PanelSkeleton);

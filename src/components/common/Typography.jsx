@@ -1,17 +1,18 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import useThemeStyles from '../../hooks/useThemeStyles';
 
 const MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of the style sheet, and `color` a key of the theme's colours. */
-export default function Typography({
+function Typography({
   variant = 'body',
   color = 'text',
   style,
   'aria-live': liveRegion,
   ...textProps
 }) {
-  const { colors, fonts } = useTheme();
+  const themeStyles = useThemeStyles();
   return (
     <Text
       // Unlike View, the native Text ignores aria-live.
@@ -20,13 +21,16 @@ export default function Typography({
       style={[
         styles.base,
         styles[variant],
-        { color: colors[color], fontFamily: fonts.default.fontFamily },
+        themeStyles.font,
+        themeStyles.text[color],
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+export default memo(Typography);
 
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'] },

@@ -1,11 +1,13 @@
 import { extent } from 'd3-array';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateElevationChange } from '../../analytics/driveProfile';
 import useFormatter from '../../hooks/useFormatter';
+import AfterPaint from '../common/AfterPaint';
 import PanelRow from '../details/PanelRow';
 import TimeChartPanel from '../details/TimeChartPanel';
 
-export default function DriveCharts({ points, cursor }) {
+function DriveCharts({ points, cursor }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const [minPowerKw, maxPowerKw] = extent(points, point => point.powerKw);
@@ -35,27 +37,31 @@ export default function DriveCharts({ points, cursor }) {
           color="charging"
         />
       </PanelRow>
-      <PanelRow>
-        {ascentM !== null && (
+      <AfterPaint>
+        <PanelRow>
+          {ascentM !== null && (
+            <TimeChartPanel
+              {...sharedProps}
+              title={t('details.elevation')}
+              readout={t('details.drive.elevationChange', {
+                ascent: formatQuantity('elevation', ascentM),
+                descent: formatQuantity('elevation', descentM),
+              })}
+              field="elevationM"
+              kind="elevation"
+              color="warning"
+            />
+          )}
           <TimeChartPanel
             {...sharedProps}
-            title={t('details.elevation')}
-            readout={t('details.drive.elevationChange', {
-              ascent: formatQuantity('elevation', ascentM),
-              descent: formatQuantity('elevation', descentM),
-            })}
-            field="elevationM"
-            kind="elevation"
-            color="warning"
+            title={t('details.battery')}
+            field="batteryLevel"
+            kind="percent"
           />
-        )}
-        <TimeChartPanel
-          {...sharedProps}
-          title={t('details.battery')}
-          field="batteryLevel"
-          kind="percent"
-        />
-      </PanelRow>
+        </PanelRow>
+      </AfterPaint>
     </>
   );
 }
+
+export default memo(DriveCharts);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import useChartCursor from '../../hooks/useChartCursor';
 import useRowDetail from '../../hooks/useRowDetail';
 import { getRouteName } from '../../i18n/labels';
+import AfterPaint from '../common/AfterPaint';
 import PanelSkeleton from '../common/PanelSkeleton';
 import DetailFrame from '../details/DetailFrame';
 import DetailNotice from '../details/DetailNotice';
@@ -43,10 +44,14 @@ export default function DriveDetail({ row: openedRow, hasBackButton = true }) {
       />
       {isLoading && <PanelSkeleton count={2} height={220} />}
       {points?.length > 0 && <DriveCharts points={points} cursor={cursor} />}
-      <PanelRow>
-        <DriveEntryPanel drive={row} />
-        <RouteComparisonPanel drive={row} />
-      </PanelRow>
+      {!isLoading && (
+        <AfterPaint>
+          <PanelRow>
+            <DriveEntryPanel drive={row} />
+            <RouteComparisonPanel drive={row} />
+          </PanelRow>
+        </AfterPaint>
+      )}
     </DetailFrame>
   );
 }

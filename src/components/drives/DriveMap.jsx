@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPlaceName, getRouteName } from '../../i18n/labels';
@@ -7,7 +7,7 @@ import { hasPosition } from '../map/mapGeometry';
 
 export const DRIVE_MAP_HEIGHT = 232;
 
-export default function DriveMap({ row, points, cursor }) {
+function DriveMap({ row, points, cursor }) {
   const { t } = useTranslation();
   const routes = useMemo(() => [points.filter(hasPosition)], [points]);
   const [route] = routes;
@@ -26,6 +26,8 @@ export default function DriveMap({ row, points, cursor }) {
     />
   );
 }
+
+export default memo(DriveMap);
 
 const styles = StyleSheet.create({
   map: { flexGrow: 1 },

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateAverageSpeed } from '../../analytics/driveProfile';
 import BatteryChange from '../details/BatteryChange';
 import SummaryPanel from '../details/SummaryPanel';
 
-export default function DriveSummary({ row }) {
+function DriveSummary({ row }) {
   const { t } = useTranslation();
   const figures = [
     { label: t('details.distance'), kind: 'distance', value: row.distanceKm },
@@ -38,3 +39,5 @@ export default function DriveSummary({ row }) {
   ];
   return <SummaryPanel figures={figures} />;
 }
+
+export default memo(DriveSummary);

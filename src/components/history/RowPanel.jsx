@@ -1,6 +1,6 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { LIST_PANE_WIDTH } from '../../config/metrics';
+import useThemeStyles from '../../hooks/useThemeStyles';
 import GlyphBadge from '../common/GlyphBadge';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';
@@ -24,7 +24,7 @@ export default function RowPanel({
   children,
   ...panelProps
 }) {
-  const { colors } = useTheme();
+  const { border } = useThemeStyles();
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = Math.min(width, LIST_PANE_WIDTH) / fontScale;
   const isCompact = scaledWidth < MIN_REGULAR_WIDTH;
@@ -42,10 +42,7 @@ export default function RowPanel({
 
   return (
     <Panel
-      style={[
-        styles.row,
-        { borderColor: isSelected ? colors.primary : colors.card },
-      ]}
+      style={[styles.row, isSelected ? border.primary : border.card]}
       {...panelProps}
     >
       <View style={styles.header}>

@@ -3,8 +3,8 @@ import { isNoResponseError } from '../../api/errorKinds';
 import useHistory from '../../hooks/useHistory';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import Notice from '../common/Notice';
-import ProgressMeter from '../common/ProgressMeter';
 import ServerErrorNotice from '../common/ServerErrorNotice';
+import SyncProgress from './SyncProgress';
 
 /** Says when the history on screen is not final: syncing, failed, partial or unreadable. */
 export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
@@ -15,7 +15,6 @@ export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
     isRepairing,
     isComplete,
     hasPendingMonths,
-    progress,
     error,
     unreadableCounts,
   } = useSyncStatus();
@@ -37,7 +36,7 @@ export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
       )}
       {isReadingHistory && (
         <Notice title={progressTitle} message={!isComplete && partialMessage}>
-          <ProgressMeter label={progressTitle} fraction={progress} />
+          <SyncProgress label={progressTitle} />
         </Notice>
       )}
       {!isSyncing && isComplete === false && (

@@ -22,7 +22,7 @@ import EventList from './EventList';
 export default function DayTimeline({ rows, dayRange, onSelectDay }) {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
-  const { syncedAt } = useSyncStatus();
+  const { error, syncedAt } = useSyncStatus();
   const { from, to } = dayRange;
   const timeline = useMemo(() => buildTimeline(rows), [rows]);
   const series = useMemo(
@@ -32,7 +32,7 @@ export default function DayTimeline({ rows, dayRange, onSelectDay }) {
   const missingRanges = rows.missingRanges.filter(range =>
     rangesOverlap(range, dayRange),
   );
-  if (isOffline && syncedAt !== null && syncedAt < from) {
+  if ((isOffline || error) && syncedAt !== null && syncedAt < from) {
     return <MissingDatesNotice ranges={[{ from: syncedAt }]} />;
   }
   if (missingRanges.length > 0) {

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import useActiveCar from '../../hooks/useActiveCar';
+import useActiveCarQuery from '../../hooks/useActiveCarQuery';
 import useCars from '../../hooks/useCars';
 import useCarStatus from '../../hooks/useCarStatus';
 import useGlanceService from '../../hooks/useGlanceService';
@@ -35,7 +35,7 @@ function ActiveCarReporter({ car }) {
 }
 
 function SessionReporter() {
-  const car = useActiveCar();
+  const car = useActiveCarQuery();
   useWidgetCarPolling();
   return car && <ActiveCarReporter key={car.id} car={car} />;
 }

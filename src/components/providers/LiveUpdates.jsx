@@ -1,4 +1,4 @@
-import useActiveCar from '../../hooks/useActiveCar';
+import useActiveCarQuery from '../../hooks/useActiveCarQuery';
 import useCars from '../../hooks/useCars';
 import useConnection from '../../hooks/useConnection';
 import useHistoryInvalidation from '../../hooks/useHistoryInvalidation';
@@ -17,7 +17,7 @@ function CarUpdates({ car }) {
 
 /** Keeps the active car's status and history current on every screen. */
 export default function LiveUpdates() {
-  const car = useActiveCar();
+  const car = useActiveCarQuery();
   const { error, refetch } = useCars();
   const { isOffline } = useConnection();
   // Offline, the status poll is the one request that keeps trying.

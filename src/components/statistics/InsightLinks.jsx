@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { calculateHealthPercent } from '../../analytics/batteryHealth';
@@ -9,7 +10,7 @@ import LinkRow from '../common/LinkRow';
 import Columns from './Columns';
 import { INSIGHTS } from './insightTable';
 
-export default function InsightLinks() {
+function InsightLinks() {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const navigation = useNavigation();
@@ -35,6 +36,8 @@ export default function InsightLinks() {
     </Columns>
   );
 }
+
+export default memo(InsightLinks);
 
 const styles = StyleSheet.create({
   link: { flexGrow: 1 },

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import AfterPaint from '../../components/common/AfterPaint';
 import EmptyMessage from '../../components/common/EmptyMessage';
 import PanelSkeleton from '../../components/common/PanelSkeleton';
 import InsightLinks from '../../components/statistics/InsightLinks';
@@ -6,7 +7,6 @@ import LifetimeFigures from '../../components/statistics/LifetimeFigures';
 import MonthlySection from '../../components/statistics/MonthlySection';
 import StatisticsPage from '../../components/statistics/StatisticsPage';
 import TrendChart from '../../components/statistics/TrendChart';
-import useHasPainted from '../../hooks/useHasPainted';
 import useHistorySummary from '../../hooks/useHistorySummary';
 import useSyncStatus from '../../hooks/useSyncStatus';
 
@@ -14,7 +14,6 @@ export default function StatisticsScreen() {
   const { t } = useTranslation();
   const summary = useHistorySummary();
   const { isComplete, isSyncing } = useSyncStatus();
-  const hasPainted = useHasPainted();
   const hasRows = summary?.months.length > 0;
 
   function renderEmptyState() {
@@ -36,13 +35,24 @@ export default function StatisticsScreen() {
       {hasRows ? (
         <>
           <LifetimeFigures lifetime={summary.lifetime} />
-          <MonthlySection months={summary.months} />
-          {hasPainted && <TrendChart months={summary.months} />}
+          {/* Charts of a history that is still arriving would be drawn many times over. */}
+          {isSyncing && !isComplete ? (
+            <PanelSkeleton count={2} height={260} />
+          ) : (
+            <>
+              <MonthlySection months={summary.months} />
+              <AfterPaint>
+                <TrendChart months={summary.months} />
+              </AfterPaint>
+            </>
+          )}
         </>
       ) : (
         renderEmptyState()
       )}
-      {hasPainted && <InsightLinks />}
+      <AfterPaint>
+        <InsightLinks />
+      </AfterPaint>
     </StatisticsPage>
   );
 }

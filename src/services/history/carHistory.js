@@ -12,6 +12,7 @@ import { getCoveringWindow } from './monthWindows';
 import createRemoteRows from './remoteRows';
 import settleChargeTypes from './settleChargeTypes';
 import syncHistory from './syncHistory';
+import createViewState from './viewState';
 
 /** The drives and charges of one car: one sync, one cache, and reads over both. */
 export default function createCarHistory({ client, cache, car, isOffline }) {
@@ -133,6 +134,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
 
   return {
     state,
+    viewState: createViewState(state),
     sync,
     reportActivity,
     readDayTotals,

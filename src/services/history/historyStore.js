@@ -48,11 +48,11 @@ export default function createHistoryStore({
 
   /** Writes `entries`, a Map by month, and the index in one transaction. */
   async function writeMonths(entries, indexChanges, changedWindow) {
-    const index = {
-      ...getIndex(),
-      ...indexChanges,
-      months: { ...getIndex().months },
-    };
+    const index = { ...getIndex(), ...indexChanges };
+    // Without entries, `months` keeps its identity and no total is computed again.
+    if (entries.size > 0) {
+      index.months = { ...index.months };
+    }
     const emptyMonths = [];
     for (const [month, entry] of entries) {
       index.months[month] = summarizeEntry(entry);

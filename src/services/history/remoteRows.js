@@ -5,6 +5,7 @@ import { getUtcMonth, includesMonth, someIncludeMonth } from './monthWindows';
 import { TARGET_WINDOW_ROW_COUNT, estimateRowsPerMonth } from './windowPlanner';
 
 const RETENTION_MS = MINUTE_MS;
+const READ_AHEAD_WINDOW_COUNT = 2;
 
 function estimateDriveCount(index, car, month) {
   const currentMonth = getUtcMonth(Date.now());
@@ -38,47 +39,77 @@ function planWindow({ index, car, kind, month, oldestMonth }) {
  * RETENTION_MS, so scrolling or searching does not request a window twice.
  */
 export default function createRemoteRows({ client, getCar, store }) {
-  let fetchedWindows = [];
+  let windowRequests = [];
   let expiryTimer;
 
   function clear() {
     clearTimeout(expiryTimer);
-    fetchedWindows = [];
+    windowRequests = [];
   }
 
-  async function fetchWindowOfMonth({ kind, month, oldestMonth, signal }) {
+  function requestWindow({ kind, month, oldestMonth, signal }) {
     const index = store.getIndex();
     const car = getCar();
     const window = planWindow({ index, car, kind, month, oldestMonth });
-    const { rows, gaps } = await fetchWindow({
+    const { ignoresDateFilters } = index;
+    const request = { kind, window, signal, status: 'pending' };
+    request.result = fetchWindow({
       client,
       car,
       kind,
       window,
       signal,
-      ignoresDateFilters: index.ignoresDateFilters,
-    });
-    const fetched = {
-      kind,
-      window,
-      gaps,
-      rowsByMonth: group(rows, row => getUtcMonth(row.startAt)),
-    };
-    fetchedWindows.push(fetched);
-    return fetched;
+      ignoresDateFilters,
+    }).then(
+      ({ rows, gaps }) => {
+        request.status = 'fulfilled';
+        return {
+          gaps,
+          rowsByMonth: group(rows, row => getUtcMonth(row.startAt)),
+        };
+      },
+      // Not rethrown here, because nothing may ever await a window that was read ahead.
+      error => {
+        request.status = 'rejected';
+        return { error };
+      },
+    );
+    windowRequests.push(request);
+    return request;
   }
 
-  /** Resolves with the `rows` of `month` and the `gaps` of the window around it. */
-  async function readMonth(request) {
-    const { kind, month } = request;
-    const fetched =
-      fetchedWindows.find(
-        candidate =>
-          candidate.kind === kind && includesMonth(candidate.window, month),
-      ) ?? (await fetchWindowOfMonth(request));
+  /** A pending request is shared only under the same signal, so one read cannot cancel another. */
+  function getWindowRequest(options) {
+    const isReusable = ({ kind, window, signal, status }) =>
+      kind === options.kind &&
+      includesMonth(window, options.month) &&
+      (status === 'fulfilled' ||
+        (status === 'pending' && signal === options.signal));
+    return windowRequests.find(isReusable) ?? requestWindow(options);
+  }
+
+  function readAhead(options, window) {
+    let month = window.from - 1;
+    for (
+      let count = 0;
+      count < READ_AHEAD_WINDOW_COUNT && month >= options.oldestMonth;
+      count++
+    ) {
+      month = getWindowRequest({ ...options, month }).window.from - 1;
+    }
+  }
+
+  /** Resolves with the `rows` of `options.month` and the `gaps` of the window around it. */
+  async function readMonth(options) {
+    const request = getWindowRequest(options);
+    readAhead(options, request.window);
+    const { error, gaps, rowsByMonth } = await request.result;
+    if (error) {
+      throw error;
+    }
     clearTimeout(expiryTimer);
     expiryTimer = setTimeout(clear, RETENTION_MS);
-    return { rows: fetched.rowsByMonth.get(month) ?? [], gaps: fetched.gaps };
+    return { rows: rowsByMonth.get(options.month) ?? [], gaps };
   }
 
   return { clear, readMonth };
