@@ -52,10 +52,19 @@ function addCharge(totals, charge) {
 
 function sumByDay(rows, createDayTotals, addRow) {
   const totalsByDay = {};
+  let dayTotals = null;
+  let dayStart = Infinity;
+  let latestStartAt = -Infinity;
   for (const row of rows) {
-    const day = getDayKey(row.startAt);
-    totalsByDay[day] ??= createDayTotals();
-    addRow(totalsByDay[day], row);
+    // Rows usually come newest first, so most share the day of the one before.
+    if (row.startAt < dayStart || row.startAt > latestStartAt) {
+      const day = getDayKey(row.startAt);
+      totalsByDay[day] ??= createDayTotals();
+      dayTotals = totalsByDay[day];
+      dayStart = new Date(row.startAt).setHours(0, 0, 0, 0);
+      latestStartAt = row.startAt;
+    }
+    addRow(dayTotals, row);
   }
   return totalsByDay;
 }

@@ -11,6 +11,7 @@ import useIncomingLink from '../hooks/useIncomingLink';
 import useSession from '../hooks/useSession';
 import ActiveCarGate from './ActiveCarGate';
 import DeepLinkHandler from './DeepLinkHandler';
+import ScreenPreloader from './ScreenPreloader';
 import { CAR_SCREENS, SERVER_SCREENS, SETUP_SCREENS } from './screenTables';
 
 const Stack = createNativeStackNavigator();
@@ -81,6 +82,7 @@ export default function MainNavigator() {
               {renderScreens(session ? SERVER_SCREENS : SETUP_SCREENS)}
               {session && renderScreens(CAR_SCREENS, renderCarLayout)}
             </Stack.Navigator>
+            <ScreenPreloader />
           </CarScope>
         </NavigationContainer>
         <UnsavedDataBanner />

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateElevationChange } from '../../analytics/driveProfile';
 import useFormatter from '../../hooks/useFormatter';
-import AfterPaint from '../common/AfterPaint';
+import IdleMount from '../common/IdleMount';
 import PanelRow from '../details/PanelRow';
 import TimeChartPanel from '../details/TimeChartPanel';
 
@@ -37,7 +37,7 @@ function DriveCharts({ points, cursor }) {
           color="charging"
         />
       </PanelRow>
-      <AfterPaint>
+      <IdleMount>
         <PanelRow>
           {ascentM !== null && (
             <TimeChartPanel
@@ -59,7 +59,7 @@ function DriveCharts({ points, cursor }) {
             kind="percent"
           />
         </PanelRow>
-      </AfterPaint>
+      </IdleMount>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import useChartCursor from '../../hooks/useChartCursor';
 import useRowDetail from '../../hooks/useRowDetail';
 import { getRouteName } from '../../i18n/labels';
-import AfterPaint from '../common/AfterPaint';
+import IdleMount from '../common/IdleMount';
 import PanelSkeleton from '../common/PanelSkeleton';
 import DetailFrame from '../details/DetailFrame';
 import DetailNotice from '../details/DetailNotice';
@@ -45,12 +45,12 @@ export default function DriveDetail({ row: openedRow, hasBackButton = true }) {
       {isLoading && <PanelSkeleton count={2} height={220} />}
       {points?.length > 0 && <DriveCharts points={points} cursor={cursor} />}
       {!isLoading && (
-        <AfterPaint>
+        <IdleMount>
           <PanelRow>
             <DriveEntryPanel drive={row} />
             <RouteComparisonPanel drive={row} />
           </PanelRow>
-        </AfterPaint>
+        </IdleMount>
       )}
     </DetailFrame>
   );

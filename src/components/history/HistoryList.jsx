@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING } from '../../config/metrics';
 import useHistoryPages from '../../hooks/useHistoryPages';
+import IdleMount from '../common/IdleMount';
 import buildListItems from './buildListItems';
 import DayHeader from './DayHeader';
 import ListFooter from './ListFooter';
@@ -10,6 +11,8 @@ import SyncNotice from './SyncNotice';
 
 // New rows arrive at the top; they scroll into view only for an owner who is there.
 const CONTENT_POSITION = { autoscrollToTopThreshold: 1 };
+// One screenful in the first layout pass; the default of 2 takes several passes.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 const getItemKey = item => String(item.id);
 const getItemType = item => (item.dayRows ? 'header' : 'row');
@@ -66,6 +69,32 @@ export default function HistoryList({
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
+  const header = (
+    <View style={styles.header}>
+      <SyncNotice kinds={[kind]} />
+      {renderLeadingRow?.(pages?.[0].rows ?? [])}
+    </View>
+  );
+  const footer = (
+    <ListFooter
+      kind={kind}
+      icon={icon}
+      query={query}
+      isFiltered={isFilterActive(filter)}
+    />
+  );
+
+  // An empty FlashList would lay itself out once more before the rows arrive.
+  if (!pages) {
+    return (
+      <View style={styles.container}>
+        <IdleMount>
+          {header}
+          {footer}
+        </IdleMount>
+      </View>
+    );
+  }
   return (
     <View style={styles.container}>
       <FlashList
@@ -76,25 +105,14 @@ export default function HistoryList({
         getItemType={getItemType}
         stickyHeaderIndices={headerIndexes}
         maintainVisibleContentPosition={CONTENT_POSITION}
+        overrideProps={FIRST_DRAW}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1.5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <SyncNotice kinds={[kind]} />
-            {renderLeadingRow?.(pages?.[0].rows ?? [])}
-          </View>
-        }
-        ListFooterComponent={
-          <ListFooter
-            kind={kind}
-            icon={icon}
-            query={query}
-            isFiltered={isFilterActive(filter)}
-          />
-        }
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
       />
     </View>
   );

@@ -3,10 +3,14 @@ import useObservable from '../../hooks/useObservable';
 import { calculateProgress } from '../../services/history/historyIndex';
 import ProgressMeter from '../common/ProgressMeter';
 
-const selectProgress = ({ index, car }) =>
-  index ? calculateProgress(index, car) : 0;
+// Each step costs a layout and a paint while the sync needs the thread.
+const STEP_COUNT = 8;
 
-/** The only component that renders after every window of a sync. */
+const selectProgress = ({ index, car }) =>
+  index
+    ? Math.ceil(calculateProgress(index, car) * STEP_COUNT) / STEP_COUNT
+    : 0;
+
 export default function SyncProgress({ label }) {
   const progress = useObservable(useHistory().state, selectProgress);
   return <ProgressMeter label={label} fraction={progress} />;

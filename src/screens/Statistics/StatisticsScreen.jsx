@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import AfterPaint from '../../components/common/AfterPaint';
+import IdleMount from '../../components/common/IdleMount';
 import EmptyMessage from '../../components/common/EmptyMessage';
 import PanelSkeleton from '../../components/common/PanelSkeleton';
 import InsightLinks from '../../components/statistics/InsightLinks';
@@ -15,6 +15,7 @@ export default function StatisticsScreen() {
   const summary = useHistorySummary();
   const { isComplete, isSyncing } = useSyncStatus();
   const hasRows = summary?.months.length > 0;
+  const isReadingHistory = isSyncing && !isComplete;
 
   function renderEmptyState() {
     if (isComplete) {
@@ -27,32 +28,28 @@ export default function StatisticsScreen() {
       );
     }
     // SyncNotice explains a first sync that failed or could not start.
-    return !summary || isSyncing ? <PanelSkeleton count={3} /> : null;
+    return !summary || isSyncing ? <PanelSkeleton count={2} /> : null;
   }
 
   return (
     <StatisticsPage title={t('statistics.title')} isFullRead>
       {hasRows ? (
-        <>
-          <LifetimeFigures lifetime={summary.lifetime} />
-          {/* Charts of a history that is still arriving would be drawn many times over. */}
-          {isSyncing && !isComplete ? (
-            <PanelSkeleton count={2} height={260} />
-          ) : (
-            <>
-              <MonthlySection months={summary.months} />
-              <AfterPaint>
-                <TrendChart months={summary.months} />
-              </AfterPaint>
-            </>
-          )}
-        </>
+        <LifetimeFigures lifetime={summary.lifetime} />
       ) : (
         renderEmptyState()
       )}
-      <AfterPaint>
-        <InsightLinks />
-      </AfterPaint>
+      {/* Charts of a history that is still arriving would be drawn many times over. */}
+      {isReadingHistory ? (
+        <PanelSkeleton count={2} height={260} />
+      ) : (
+        <IdleMount>
+          {hasRows && <MonthlySection months={summary.months} />}
+          <IdleMount>
+            {hasRows && <TrendChart months={summary.months} />}
+            <InsightLinks />
+          </IdleMount>
+        </IdleMount>
+      )}
     </StatisticsPage>
   );
 }

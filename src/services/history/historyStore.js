@@ -39,12 +39,23 @@ export default function createHistoryStore({
     `${carId}/month/${new Date(getUtcMonthStart(month)).toISOString().slice(0, 7)}`;
   const getIndex = () => state.getState().index;
   const enqueue = pLimit(1);
+  // Every screen reads the newest months after each sync, so they stay in memory.
+  const recentEntries = new Map();
+  const firstRecentMonth = getUtcMonth(Date.now()) - 1;
 
   const indexLoaded = enqueue(async () => {
     state.setState({
       index: (await cache.readEntry(indexName)) ?? createEmptyIndex(),
     });
   });
+
+  function retainRecentEntries(entries) {
+    for (const [month, entry] of entries) {
+      if (month >= firstRecentMonth) {
+        recentEntries.set(month, entry);
+      }
+    }
+  }
 
   /** Writes `entries`, a Map by month, and the index in one transaction. */
   async function writeMonths(entries, indexChanges, changedWindow) {
@@ -75,6 +86,7 @@ export default function createHistoryStore({
       [...entries].map(([month, entry]) => [getEntryName(month), entry]),
     );
     await cache.writeEntries({ ...entriesByName, [indexName]: index });
+    retainRecentEntries(entries);
     state.setState(
       changedWindow
         ? { index, changedRange: getWindowRange(changedWindow) }
@@ -188,7 +200,9 @@ export default function createHistoryStore({
 
     /** Resolves with null for a damaged entry, after scheduling its month to be read again. */
     async readMonth(month) {
-      const entry = await cache.readEntry(getEntryName(month));
+      const entry =
+        recentEntries.get(month) ??
+        (await cache.readEntry(getEntryName(month)));
       if (!entry) {
         await enqueue(() => markMonthUnread(month));
       }
