@@ -107,7 +107,7 @@ export default function HistoryList({
         maintainVisibleContentPosition={CONTENT_POSITION}
         overrideProps={FIRST_DRAW}
         onEndReached={loadNextPage}
-        onEndReachedThreshold={1.5}
+        onEndReachedThreshold={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}

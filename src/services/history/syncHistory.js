@@ -59,27 +59,38 @@ async function syncWindow(context, window) {
   const planner = createWindowPlanner({ car, window, expectedRowCount });
   const chargesPromise = fetchWindow({ ...request, kind: 'charges', window });
 
+  async function fetchNextPart() {
+    const part = planner.takeNextWindow();
+    if (!part) {
+      return null;
+    }
+    const drives = await fetchWindow({
+      ...request,
+      kind: 'drives',
+      window: part,
+    });
+    planner.recordRows(part, drives.rows);
+    return { part, drives };
+  }
+
+  async function savePart({ part, drives }) {
+    const charges = await chargesPromise;
+    const range = getWindowRange(part);
+    await store.replaceWindow(part, {
+      drives: drives.rows,
+      charges: charges.rows.filter(charge => isInRange(charge.startAt, range)),
+      gaps: [...drives.gaps, ...charges.gaps],
+    });
+  }
+
+  /** The server works on the next part while this one is saved. */
   async function syncParts() {
-    for (
-      let part = planner.takeNextWindow();
-      part;
-      part = planner.takeNextWindow()
-    ) {
-      const drives = await fetchWindow({
-        ...request,
-        kind: 'drives',
-        window: part,
-      });
-      planner.recordRows(part, drives.rows);
-      const charges = await chargesPromise;
-      const range = getWindowRange(part);
-      await store.replaceWindow(part, {
-        drives: drives.rows,
-        charges: charges.rows.filter(charge =>
-          isInRange(charge.startAt, range),
-        ),
-        gaps: [...drives.gaps, ...charges.gaps],
-      });
+    let fetchedPart = await fetchNextPart();
+    while (fetchedPart) {
+      [fetchedPart] = await Promise.all([
+        fetchNextPart(),
+        savePart(fetchedPart),
+      ]);
     }
   }
 
