@@ -24,7 +24,8 @@ async function syncAndReadEmptyDay(history) {
 }
 
 async function countMonthReads(driveCount) {
-  const { device, history } = await createSyncedHistory({ driveCount });
+  const { logger, device } = await createSyncedHistory({ driveCount });
+  const history = await openHistory(logger, device);
   const getItem = jest.spyOn(device.storage, 'getItem');
   await readDays(history, getRecentDaysRange(7, NOW));
   await readLastDrive(history);
