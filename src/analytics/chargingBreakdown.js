@@ -1,8 +1,7 @@
 import { groups, sort } from 'd3-array';
 import { getCoveredRange } from './coverage';
 import { calculateCostPerKwh } from './efficiency';
-import { getKnownCost } from './monthlyTotals';
-import { sumCharges } from './totals';
+import { getKnownCost, sumCharges } from './totals';
 
 export const MIN_CHARGE_COUNT = 3;
 const MIN_COST_DISTANCE_KM = 100;

@@ -1,6 +1,6 @@
+import { DISTANCE_TOLERANCE_KM } from '../utils/units';
+
 const MIN_EFFICIENCY_DISTANCE_KM = 0.5;
-// Distances are odometer differences, so 0.5 km can arrive as 0.4999999999.
-const DISTANCE_TOLERANCE_KM = 1e-6;
 
 /** Returns Wh/km, or null when `energyKwh` is unknown or `distanceKm` is under 0.5. */
 export function calculateEfficiency(energyKwh, distanceKm) {

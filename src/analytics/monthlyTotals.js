@@ -1,5 +1,5 @@
 import { getMonthKey } from '../utils/calendar';
-import { calculateAverageEfficiency, sumTotals } from './totals';
+import { calculateAverageEfficiency, getKnownCost, sumTotals } from './totals';
 
 function shiftMonthKey(monthKey, monthCount) {
   const [year, month] = monthKey.split('-').map(Number);
@@ -22,11 +22,6 @@ export function fillEmptyMonths(months, now) {
     filledMonths.push(totalsByMonth.get(month) ?? { month, ...sumTotals([]) });
   }
   return filledMonths;
-}
-
-/** Returns `totals.cost`, or null when there are charges and none has a cost. */
-export function getKnownCost({ cost, chargeCount, unpricedCount }) {
-  return chargeCount > 0 && unpricedCount === chargeCount ? null : cost;
 }
 
 /** Returns null when either value is unknown or `baseline` is not positive. */

@@ -1,14 +1,12 @@
 import { groups, pairs, sort, sum } from 'd3-array';
 import { getMonthKey, rangesOverlap } from '../utils/calendar';
-import { HOUR_MS, MINUTE_MS } from '../utils/time';
+import { HOUR_MS, MINUTES_PER_DAY, MINUTE_MS } from '../utils/time';
+import { DISTANCE_TOLERANCE_KM } from '../utils/units';
 
 export const MIN_STOP_HOURS = 6;
 export const MIN_STOP_COUNT = 3;
 export const MAX_ODOMETER_CHANGE_KM = 1;
 const WORST_STOP_COUNT = 5;
-const MINUTES_PER_DAY = 24 * 60;
-// A difference of two odometers that were converted from miles is not exact.
-const ODOMETER_TOLERANCE_KM = 1e-6;
 
 // `previous` and `next` are consecutive rows, each a drive or a charge.
 
@@ -18,7 +16,7 @@ export function isOdometerUnchanged(previous, next) {
   return (
     fromKm !== null &&
     toKm !== null &&
-    Math.abs(toKm - fromKm) < MAX_ODOMETER_CHANGE_KM - ODOMETER_TOLERANCE_KM
+    Math.abs(toKm - fromKm) < MAX_ODOMETER_CHANGE_KM - DISTANCE_TOLERANCE_KM
   );
 }
 

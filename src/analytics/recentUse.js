@@ -12,20 +12,6 @@ export function listDayRanges(range) {
   return dayRanges;
 }
 
-/** Returns null when `totals` has drives and none has a known energy. */
-export function getKnownDriveEnergy(totals) {
-  return totals.driveCount > 0 && totals.driveKwhDistanceKm === 0
-    ? null
-    : totals.driveKwh;
-}
-
-/** Returns null when `totals` has charges and none has a cost. */
-export function getKnownCost(totals) {
-  return totals.chargeCount > 0 && totals.unpricedCount === totals.chargeCount
-    ? null
-    : totals.cost;
-}
-
 /** A total of 0 is known only when `coverage` is 'complete'; otherwise it becomes null. */
 export function omitUnconfirmedZero(value, coverage) {
   return value === 0 && coverage !== 'complete' ? null : value;

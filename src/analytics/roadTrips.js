@@ -1,12 +1,11 @@
 import { bisector, sort, sum } from 'd3-array';
 import { MINUTE_MS } from '../utils/time';
+import { DISTANCE_TOLERANCE_KM } from '../utils/units';
 import { getCoveredRange } from './coverage';
 import { sumCharges, sumDrives } from './totals';
 
 export const MAX_TRIP_GAP_MINUTES = 120;
 export const MIN_TRIP_DISTANCE_KM = 300;
-// Distances are odometer differences, so 300 km can add up to 299.9999999.
-const DISTANCE_TOLERANCE_KM = 1e-6;
 
 const getStartAt = row => row.startAt;
 const startBisector = bisector(getStartAt);

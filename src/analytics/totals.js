@@ -112,3 +112,17 @@ export function mergeKeyedTotals(keyedTotalsList, getKey = key => key) {
 export function calculateAverageEfficiency(totals) {
   return calculateEfficiency(totals.driveKwh, totals.driveKwhDistanceKm);
 }
+
+/** Returns null when `totals` has drives and none has a known energy. */
+export function getKnownDriveEnergy(totals) {
+  return totals.driveCount > 0 && totals.driveKwhDistanceKm === 0
+    ? null
+    : totals.driveKwh;
+}
+
+/** Returns null when `totals` has charges and none has a cost. */
+export function getKnownCost(totals) {
+  return totals.chargeCount > 0 && totals.unpricedCount === totals.chargeCount
+    ? null
+    : totals.cost;
+}

@@ -1,5 +1,6 @@
+import { MINUTES_PER_DAY } from './time';
+
 const TIME_PATTERN = /^(\d{1,2})[:.,h]?([0-5]\d)?(am|pm)?$/;
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Parses text such as "23:30", "2330", "7" or "11:30 pm" to minutes after midnight, else null. */
 export function parseTimeOfDay(text) {

@@ -2,7 +2,6 @@ import {
   calculateChangePercent,
   compareMonth,
   fillEmptyMonths,
-  getKnownCost,
 } from '../../src/analytics/monthlyTotals';
 import { buildTotals } from './insightRows';
 
@@ -52,12 +51,4 @@ test('a month before the history is unknown, not zero', () => {
 
 test.each([0, -5, null])('a baseline of %p gives no change', baseline => {
   expect(calculateChangePercent(10, baseline)).toBeNull();
-});
-
-test.each([
-  [{ chargeCount: 2, unpricedCount: 2, cost: 0 }, null],
-  [{ chargeCount: 2, unpricedCount: 1, cost: 7 }, 7],
-  [{ chargeCount: 0, unpricedCount: 0, cost: 0 }, 0],
-])('the known cost of %j is %p', (totals, expectedCost) => {
-  expect(getKnownCost(totals)).toBe(expectedCost);
 });

@@ -1,7 +1,5 @@
 const { expect, test } = require('./support/fixtures');
-
-const countStatusRequests = logger =>
-  logger.requests.filter(request => request.url.endsWith('/status')).length;
+const { countStatusRequests } = require('./support/requestCounts');
 
 async function pauseClock(page) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);

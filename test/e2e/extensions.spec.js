@@ -1,4 +1,5 @@
 const { expect, test } = require('./support/fixtures');
+const { countStatusRequests } = require('./support/requestCounts');
 
 const POLL_INTERVAL_MS = 10000;
 
@@ -7,9 +8,6 @@ const readGlance = page =>
 
 const openUrl = (page, url) =>
   page.evaluate(value => window.standIn.openUrl(value), url);
-
-const countStatusRequests = logger =>
-  logger.requests.filter(request => request.url.endsWith('/status')).length;
 
 /** Ends on Cabin's dashboard, with the widget still on Garage's car. */
 async function launchWithTwoServers({ app, page, startLogger }) {

@@ -1,9 +1,5 @@
-const {
-  countRequests,
-  expect,
-  sumField,
-  test,
-} = require('./support/statisticsFixtures');
+const { countRequests } = require('./support/requestCounts');
+const { expect, sumField, test } = require('./support/statisticsFixtures');
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const HEALTH_URL_PATTERN = /battery-health/;

@@ -1,6 +1,6 @@
 const { getTile } = require('./support/dashboard');
 const { expect, test } = require('./support/detailFixtures');
-const { countRequests } = require('./support/statisticsFixtures');
+const { countRequests } = require('./support/requestCounts');
 const { trackRequests } = require('./support/validScreen');
 
 const POLL_INTERVAL_MS = 10000;

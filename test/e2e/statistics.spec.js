@@ -1,5 +1,5 @@
+const { countRequests } = require('./support/requestCounts');
 const {
-  countRequests,
   expect,
   formatWholeNumber,
   sumField,

@@ -1,4 +1,4 @@
-import { getKnownDriveEnergy } from '../../analytics/recentUse';
+import { getKnownDriveEnergy } from '../../analytics/totals';
 import { describeError } from '../../i18n/labels';
 
 /** Joins the truthy `parts` into one caption. */

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumEstimates } from '../../analytics/costEstimates';
-import { getKnownCost } from '../../analytics/monthlyTotals';
-import { sumCharges } from '../../analytics/totals';
+import { getKnownCost, sumCharges } from '../../analytics/totals';
 import Figure from '../common/Figure';
 import MetricPanel from '../common/MetricPanel';
 import Columns from '../statistics/Columns';

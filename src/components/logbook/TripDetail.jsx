@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getKnownCost } from '../../analytics/monthlyTotals';
 import { buildTimeline } from '../../analytics/timeline';
-import { calculateAverageEfficiency } from '../../analytics/totals';
+import {
+  calculateAverageEfficiency,
+  getKnownCost,
+} from '../../analytics/totals';
 import EmptyMessage from '../common/EmptyMessage';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';

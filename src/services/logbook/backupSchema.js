@@ -1,9 +1,9 @@
 import { array, number, object, ref, string } from 'yup';
 import { TAGS, TAG_CHOICES } from '../../analytics/tags';
+import { MINUTES_PER_DAY } from '../../utils/time';
 
 const START_TIME_PATTERN = /^\d{1,13}$/;
 const MAX_TIMESTAMP = Date.UTC(2200, 0);
-const MINUTES_PER_DAY = 24 * 60;
 
 const isText = value => typeof value === 'string' && value !== '';
 

@@ -21,7 +21,4 @@ const sumField = (rows, field) =>
 
 const formatWholeNumber = value => Math.round(value).toLocaleString('en-GB');
 
-const countRequests = (logger, urlPattern) =>
-  logger.requests.filter(request => urlPattern.test(request.url)).length;
-
-module.exports = { countRequests, expect, formatWholeNumber, sumField, test };
+module.exports = { expect, formatWholeNumber, sumField, test };

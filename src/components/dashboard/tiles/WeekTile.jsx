@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  getKnownCost,
-  getKnownDriveEnergy,
   mergeCoverages,
   omitUnconfirmedZero,
 } from '../../../analytics/recentUse';
-import { sumTotals } from '../../../analytics/totals';
+import {
+  getKnownCost,
+  getKnownDriveEnergy,
+  sumTotals,
+} from '../../../analytics/totals';
 import useFormatter from '../../../hooks/useFormatter';
 import useRecentDays from '../../../hooks/useRecentDays';
 import {
