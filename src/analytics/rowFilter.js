@@ -4,7 +4,7 @@ import { getDriveTag } from './tags';
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Ignores case, accents and repeated spaces. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return text
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')

@@ -53,7 +53,6 @@ export default function buildQuantities({
     money: defineQuantity('currency', 2),
     unitPrice: defineQuantity('currency', 3),
     totalMoney: defineQuantity('currency', 0),
-    moneyPerDistance: defineQuantity('currency', 2, perKm => perKm * kmPerUnit),
     moneyPer100Distance: defineQuantity(
       'currency',
       2,

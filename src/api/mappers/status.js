@@ -153,7 +153,6 @@ export function mapStatus(data, { carId, fetchedAt }) {
     state,
     stateSince: readTimestamp(status.state_since),
     batteryLevel: readLevel(battery?.battery_level),
-    usableBatteryLevel: readLevel(battery?.usable_battery_level),
     ratedRangeKm,
     ...readPosition(status.car_geodata?.location ?? status.car_geodata),
     geofence: readText(status.car_geodata?.geofence),

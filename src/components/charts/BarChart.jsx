@@ -20,14 +20,12 @@ const getBarTitle = bar => bar.title ?? bar.label;
  * Plots `bars`, each `{ value, label, title }`: an SI value of the quantity `yKind`
  * or null, a short axis label, and an optional longer name for the readout.
  * A tap, or the arrow keys and Enter, call `onSelect(index)`.
- * `label` names the chart in its spoken summary, which `summary` replaces.
+ * `label` names the chart in its spoken summary.
  */
 export default function BarChart({
   label,
-  summary,
   bars,
   yKind,
-  color = 'primary',
   height = 132,
   selectedIndex = null,
   onSelect,
@@ -68,16 +66,13 @@ export default function BarChart({
 
   const scrubber = (
     <ChartScrubber
-      label={
-        summary ??
-        t('details.chart.barSummary', {
-          label,
-          first: getBarTitle(bars[0]),
-          last: getBarTitle(bars.at(-1)),
-          highest: getBarTitle(highestBar),
-          max: formatQuantity(yKind, highestBar.value),
-        })
-      }
+      label={t('details.chart.barSummary', {
+        label,
+        first: getBarTitle(bars[0]),
+        last: getBarTitle(bars.at(-1)),
+        highest: getBarTitle(highestBar),
+        max: formatQuantity(yKind, highestBar.value),
+      })}
       valueRatio={activeBar ? (activeIndex + 1) / bars.length : 0}
       valueText={activeBar && `${position}, ${value}`}
       onScrub={pixelX => setCursorIndex(findIndexAt(pixelX))}
@@ -98,14 +93,14 @@ export default function BarChart({
       scrubber={scrubber}
     >
       <View style={[StyleSheet.absoluteFill, activeBar && styles.dimmed]}>
-        <BarSeries geometry={geometry} color={colors[color]} />
+        <BarSeries geometry={geometry} color={colors.primary} />
       </View>
       {highlightedIndexes.map(index => (
         <BarHighlight
           key={index}
           geometry={geometry}
           index={index}
-          color={colors[color]}
+          color={colors.primary}
         />
       ))}
     </ChartFrame>

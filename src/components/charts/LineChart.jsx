@@ -19,11 +19,10 @@ import useLineModel from './useLineModel';
  * - `yKind` is a formatter quantity; `xKind` is one too, or 'time'.
  * - `xDomain` and `yDomain` are `[min, max]` ranges that the axes at least cover.
  * - `cursor` comes from useChartCursor, to share it with other charts.
- * - `label` names the chart in its spoken summary, which `summary` replaces.
+ * - `label` names the chart in its spoken summary.
  */
 export default function LineChart({
   label,
-  summary,
   xKind = 'time',
   height = 132,
   cursor: sharedCursor,
@@ -39,15 +38,13 @@ export default function LineChart({
   }
 
   const [min, max] = getYDomain(series).map(formatY);
-  const spokenSummary =
-    summary ??
-    t('details.chart.lineSummary', {
-      label,
-      first: formatX(xValues[0]),
-      last: formatX(xValues.at(-1)),
-      min,
-      max,
-    });
+  const spokenSummary = t('details.chart.lineSummary', {
+    label,
+    first: formatX(xValues[0]),
+    last: formatX(xValues.at(-1)),
+    min,
+    max,
+  });
   const labelledSeries = series.filter(entry => entry.label);
 
   return (

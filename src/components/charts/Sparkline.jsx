@@ -21,29 +21,19 @@ function buildPlot(points, size) {
   };
 }
 
-/** A trend of `{ x, y }` points with no axes or input. It is decorative without a `label`. */
-export default function Sparkline({
-  points,
-  label,
-  color,
-  mode = 'area',
-  height = 32,
-  style,
-}) {
+/** A trend of `{ x, y }` points with no axes or input. */
+export default function Sparkline({ points, label, height, style }) {
   const [size, onLayout] = useLayoutSize();
   const plot = useMemo(() => size && buildPlot(points, size), [points, size]);
-  const accessibilityProps = label
-    ? { accessible: true, role: 'img', 'aria-label': label }
-    : { 'aria-hidden': true };
   return (
     <View
-      {...accessibilityProps}
+      accessible
+      role="img"
+      aria-label={label}
       onLayout={onLayout}
       style={[styles.sparkline, { height }, style]}
     >
-      {plot && (
-        <SeriesLayer points={points} color={color} mode={mode} plot={plot} />
-      )}
+      {plot && <SeriesLayer points={points} mode="area" plot={plot} />}
     </View>
   );
 }

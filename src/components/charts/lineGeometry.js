@@ -5,7 +5,7 @@ const SIMPLIFY_TOLERANCE_PX = 0.4;
 
 const xBisector = bisector(point => point.x);
 
-export const hasValue = point => Number.isFinite(point.y);
+const hasValue = point => Number.isFinite(point.y);
 
 /** Returns the sorted, distinct x of every point of `series` that has a value. */
 export function listXValues(series) {

@@ -1,4 +1,4 @@
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 export const encodeEnvelope = data =>
   JSON.stringify({ version: STORAGE_VERSION, data });

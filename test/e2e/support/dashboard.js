@@ -45,7 +45,6 @@ const showAllTiles = app =>
 
 module.exports = {
   DEFAULT_TITLES,
-  HIDDEN_TITLES,
   editLayout,
   expectTiles,
   getTile,

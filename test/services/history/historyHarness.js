@@ -16,7 +16,7 @@ const openResources = [];
 export const setClock = timestamp =>
   jest.spyOn(Date, 'now').mockReturnValue(timestamp);
 
-export async function closeResources() {
+async function closeResources() {
   await Promise.all(openResources.splice(0).map(resource => resource.close()));
   jest.restoreAllMocks();
 }
