@@ -4,7 +4,7 @@ export const EMPTY_EXTENSIONS = {
   refreshRequest: null,
 };
 
-/** Keeps what the app hands over in the observable `state`, as the native modules store it. */
+/** Keeps what the app publishes in the observable `state`, as the native modules store it. */
 export function createExtensions(state, isActivityAllowed) {
   return {
     state,

@@ -57,7 +57,7 @@ async function relayRequest(request, response) {
     )) {
       response.set(name, upstream.headers[name]);
     }
-    // The browser would act on a 3xx, 401 or 407 itself, so the status travels in a header.
+    // The browser would act on a 3xx, 401 or 407 itself, so the status is sent in a header.
     response.type('text').set('relay-status', upstream.status);
     await pipeline(upstream.data, response);
   } catch (error) {

@@ -6,7 +6,7 @@ function shiftMonthKey(monthKey, monthCount) {
   return getMonthKey(new Date(year, month - 1 + monthCount, 15));
 }
 
-/** Extends `months` (oldest first) with zero totals, leaving no hole up to the month of `now`. */
+/** Extends `months` (oldest first) with zero totals, leaving no gap up to the month of `now`. */
 export function fillEmptyMonths(months, now) {
   if (months.length === 0) {
     return [];

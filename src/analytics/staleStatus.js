@@ -3,7 +3,7 @@ import { DAY_MS } from '../utils/time';
 // A full charge from a 120 V socket takes about four days.
 const MAX_STATE_DURATION_MS = { charging: 5 * DAY_MS, driving: DAY_MS };
 
-/** Dates `status` back to its last state change and drops what claims to be live. */
+/** Dates `status` back to its last state change and clears its live fields. */
 export function markStatusStale(status) {
   return {
     ...status,

@@ -1,4 +1,4 @@
-/** Interpolates only integers, so no id can steer a request to a command path. */
+/** Interpolates only integers, so no id can produce a command path. */
 function formatId(id) {
   if (!Number.isSafeInteger(id)) {
     throw new TypeError(`id must be an integer, received ${typeof id}`);

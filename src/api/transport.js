@@ -40,7 +40,7 @@ export default function createTransport({ baseUrl, adapter }) {
       controller.abort();
     }
 
-    // The timeout measures silence, so a large download on a slow link completes.
+    // An idle timeout, so that a large download on a slow link completes.
     function restartIdleTimer() {
       clearTimeout(idleTimer);
       idleTimer = setTimeout(() => abortRequest('timeout'), IDLE_TIMEOUT_MS);

@@ -6,7 +6,7 @@ const TOKEN_SECRET_NAME = 'costToken';
 const TOKEN_ERROR_KINDS = ['costTokenRejected', 'costTokenBlocked'];
 const MISSING_ROUTE_TTL_MS = 10 * MINUTE_MS;
 
-// Spares a server without the route one 404 for every opened charge.
+// Avoids one 404 for every opened charge on a server without the route.
 const missingRouteTimeBySession = new WeakMap();
 
 const readToken = ({ session, keychain }) =>

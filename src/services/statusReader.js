@@ -25,7 +25,7 @@ export default function createStatusReader(client) {
     ) {
       return false;
     }
-    // A failed check proves nothing, so the status stands.
+    // A failed check is inconclusive, so the status is unchanged.
     const hasEnded = await client.getCurrentCharge(carId, { signal }).then(
       ({ isSupported, detail }) => isSupported && detail === null,
       () => false,

@@ -4,7 +4,7 @@ import { recordingIndex, truth } from '../support/recordings';
 
 const { serveRecording } = setUpReplayServer();
 
-const cutToSeconds = text => Math.floor(Date.parse(text) / 1000) * 1000;
+const truncateToSeconds = text => Math.floor(Date.parse(text) / 1000) * 1000;
 const readList = (kind, fileName) =>
   serveRecording(fileName).getRows(kind, RECORDED_CAR, {});
 const readDetail = (kind, fileName) =>
@@ -27,8 +27,8 @@ describe.each(['km', 'mi'])('lists from a %s server', units => {
   test('drives equal the stored values in SI units', async () => {
     const expectedDrives = finishedDrives.map(drive => ({
       id: drive.id,
-      startAt: cutToSeconds(drive.start_date),
-      endAt: cutToSeconds(drive.end_date),
+      startAt: truncateToSeconds(drive.start_date),
+      endAt: truncateToSeconds(drive.end_date),
       startAddress: drive.start_address || null,
       endAddress: drive.end_address || null,
       distanceKm: drive.distance_km,
@@ -57,7 +57,7 @@ describe.each(['km', 'mi'])('lists from a %s server', units => {
   test('charges equal the stored values in SI units', async () => {
     const expectedCharges = finishedCharges.map(charge => ({
       id: charge.id,
-      startAt: cutToSeconds(charge.start_date),
+      startAt: truncateToSeconds(charge.start_date),
       address: charge.address,
       addedKwh: charge.energy_added_kwh,
       usedKwh: Math.max(charge.energy_used_kwh, charge.energy_added_kwh),
@@ -79,7 +79,7 @@ test.each(listRecordings(/^(km|mi)\/drive-/))(
     const { row, points } = await readDetail('drives', fileName);
     const expectedPoints = (truth.drivePoints[row.id]?.rows ?? []).map(
       ([, date, lat, lon, , powerKw, , elevationM, batteryLevel]) => ({
-        t: cutToSeconds(date),
+        t: truncateToSeconds(date),
         lat,
         lon,
         powerKw,
@@ -97,7 +97,7 @@ test.each(listRecordings(/^(km|mi)\/charge-(?!current)/))(
     const { row, points } = await readDetail('charges', fileName);
     const expectedPoints = truth.chargeSamples[row.id].rows.map(
       ([, date, batteryLevel, , powerKw]) => ({
-        t: cutToSeconds(date),
+        t: truncateToSeconds(date),
         batteryLevel,
         powerKw,
       }),
@@ -150,7 +150,7 @@ describe('the current charge', () => {
     );
     const { rows } = truth.currentCharges['charge-current-running-ac'].samples;
     expect(detail.points.map(point => point.t)).toEqual(
-      rows.map(([, date]) => cutToSeconds(date)),
+      rows.map(([, date]) => truncateToSeconds(date)),
     );
   });
 

@@ -7,7 +7,7 @@ const {
   findSmallTargets,
   findUnfocusableControls,
 } = require('./support/screenAudit');
-const { TOURS } = require('./support/screenTour');
+const { VISITORS_BY_AREA } = require('./support/screenVisitors');
 
 // One theme for each project covers both themes and both layouts in two passes.
 const DISPLAYS = {
@@ -15,7 +15,7 @@ const DISPLAYS = {
   desktop: { colorScheme: 'dark', viewport: { width: 1280, height: 800 } },
 };
 
-for (const [area, runTour] of Object.entries(TOURS)) {
+for (const [area, visitScreens] of Object.entries(VISITORS_BY_AREA)) {
   test(`the screens of ${area} are accessible`, async ({
     app,
     page,
@@ -47,7 +47,7 @@ for (const [area, runTour] of Object.entries(TOURS)) {
         });
     }
 
-    await runTour({ app, page, startLogger, inspectScreen });
+    await visitScreens({ app, page, startLogger, inspectScreen });
   });
 }
 

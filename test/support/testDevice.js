@@ -35,7 +35,7 @@ function createMemoryKeychain() {
 /** Device services for tests in Node: real HTTP, with storage and keychain in memory. */
 function createTestDevice({ storedItems, ...overrides } = {}) {
   return {
-    // The phones hand a redirect to another origin back as the response.
+    // Like the native clients, returns a redirect to another origin as the response.
     httpAdapter: config =>
       axios.getAdapter('http')({ ...config, maxRedirects: 0, proxy: false }),
     keychain: createMemoryKeychain(),

@@ -36,7 +36,7 @@ function getMotion(elapsedMs) {
   };
 }
 
-/** The car shuttles between two locations until the drive is closed. */
+/** The car alternates between two locations until the drive is closed. */
 function openDrive(car, drives, startAt) {
   const id = drives.reserveId();
   const origin = getLocation(car.address);

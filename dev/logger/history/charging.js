@@ -79,7 +79,7 @@ function getRangeLossSincePlannedChargerKm(legs, legIndex) {
 function chooseAddedRangeKm({ legs, index, endRangeKm, fullRangeKm }, random) {
   const leg = legs[index];
   const { charger } = leg.origin;
-  const typicalStartKm = fullRangeKm * random.nextFloat(0.22, 0.5);
+  const typicalStartKm = fullRangeKm * random.generateFloat(0.22, 0.5);
   if (hasPlannedCharger(leg)) {
     const maxStartKm =
       fullRangeKm * CHARGE_LIMIT -
@@ -92,7 +92,7 @@ function chooseAddedRangeKm({ legs, index, endRangeKm, fullRangeKm }, random) {
   if (
     !charger ||
     charger.isPlanned ||
-    !random.nextBoolean(charger.pricePerKwh ? 0.12 : 0.02)
+    !random.generateBoolean(charger.pricePerKwh ? 0.12 : 0.02)
   ) {
     return 0;
   }
@@ -110,8 +110,9 @@ function chooseFigures(stop, random) {
     return null;
   }
   const { type, pricePerKwh } = origin.charger;
-  const efficiency = CHARGE_EFFICIENCY[type] + random.nextFloat(-0.015, 0.015);
-  const isUnpriced = origin === HOME && random.nextBoolean(0.45);
+  const efficiency =
+    CHARGE_EFFICIENCY[type] + random.generateFloat(-0.015, 0.015);
+  const isUnpriced = origin === HOME && random.generateBoolean(0.45);
   for (let addedKwh = targetKwh; ; addedKwh -= 0.25) {
     const figures = {
       addedKwh: roundTo(addedKwh, 2),
@@ -163,7 +164,7 @@ function planCharge(stop, random) {
     fullRangeKm,
     ...figures,
   });
-  if (leg.origin === HOME && random.nextBoolean(0.6)) {
+  if (leg.origin === HOME && random.generateBoolean(0.6)) {
     delayToOffPeak(charge, leg.startAt);
   }
   return charge;

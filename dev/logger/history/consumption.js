@@ -25,10 +25,10 @@ function avoidReferenceFigures(leg) {
 }
 
 function getParkedDrainKm(durationMs, random) {
-  const isSentryOn = random.nextBoolean(0.08);
+  const isSentryOn = random.generateBoolean(0.08);
   const kmPerDay = isSentryOn
-    ? random.nextFloat(22, 36)
-    : random.nextFloat(1.5, 5);
+    ? random.generateFloat(22, 36)
+    : random.generateFloat(1.5, 5);
   return roundTo(Math.min(MAX_DRAIN_KM, (kmPerDay * durationMs) / DAY_MS), 2);
 }
 
@@ -38,7 +38,7 @@ function assignConsumption(legs, random) {
     leg.outsideTempC = getOutsideTempC(leg.startAt);
     leg.climbM = leg.destination.elevationM - leg.origin.elevationM;
     if (!leg.isReference) {
-      leg.energyKwh = getDriveEnergyKwh(leg) * random.nextFloat(0.93, 1.09);
+      leg.energyKwh = getDriveEnergyKwh(leg) * random.generateFloat(0.93, 1.09);
       if (index < RECENT_DRIVE_COUNT) {
         avoidReferenceFigures(leg);
       }

@@ -33,11 +33,11 @@ function generateSpeeds(drive, durationMs, random) {
   for (let section = 0; section < sectionCount; section++) {
     const envelope =
       Math.sin((Math.PI * (section + 0.5)) / sectionCount) ** 0.3;
-    const isStop = section > 0 && random.nextBoolean(stopProbability);
-    const target = envelope * random.nextFloat(0.55, 1);
+    const isStop = section > 0 && random.generateBoolean(stopProbability);
+    const target = envelope * random.generateFloat(0.55, 1);
     for (let step = 0; step < STEPS_PER_SECTION; step++) {
       const level =
-        isStop && step < 4 ? 0 : target * random.nextFloat(0.97, 1.03);
+        isStop && step < 4 ? 0 : target * random.generateFloat(0.97, 1.03);
       levels.push(clamp(level, levels.at(-1) - 0.35, levels.at(-1) + 0.25));
     }
   }
@@ -89,7 +89,8 @@ function generateTimeFractions(pointCount, random) {
     Array.from(
       { length: pointCount - 1 },
       (_, index) =>
-        random.nextFloat(0.5, 1.5) * (1.6 + Math.sin((9 * index) / pointCount)),
+        random.generateFloat(0.5, 1.5) *
+        (1.6 + Math.sin((9 * index) / pointCount)),
     ),
   );
 }

@@ -27,7 +27,7 @@ function buildDrive(leg, endRangeKm, fullRangeKm, random) {
     !leg.isReference &&
     leg.outsideTempC < 0 &&
     leg.startAt - leg.parkedAt > 6 * HOUR_MS &&
-    random.nextBoolean(0.4);
+    random.generateBoolean(0.4);
   return {
     startAt: leg.startAt,
     endAt: leg.endAt,
@@ -35,7 +35,7 @@ function buildDrive(leg, endRangeKm, fullRangeKm, random) {
     endAddress: leg.destination.address,
     distanceKm: leg.distanceKm,
     durationMin: Math.round((leg.endAt - leg.startAt) / MINUTE_MS),
-    speedMaxKmh: Math.round(leg.speedKmh + random.nextFloat(20, 36)),
+    speedMaxKmh: Math.round(leg.speedKmh + random.generateFloat(20, 36)),
     startBattery,
     endBattery,
     startUsableBattery: startBattery - (isBatteryCold ? 2 : 0),
@@ -63,14 +63,16 @@ function generateUpdates(legs, random) {
     const year = date.getUTCFullYear();
     const week =
       Math.floor((startAt - Date.UTC(year, 0, 1)) / (7 * DAY_MS)) + 1;
-    const patch = Math.floor(random.nextFloat(1, 10));
-    const hash = Math.floor(random.nextFloat(2 ** 44, 2 ** 48)).toString(16);
+    const patch = Math.floor(random.generateFloat(1, 10));
+    const hash = Math.floor(random.generateFloat(2 ** 44, 2 ** 48)).toString(
+      16,
+    );
     updates.push({
       startAt,
       endAt: startAt + 28 * MINUTE_MS,
       version: `${year}.${week}.${patch} ${hash}`,
     });
-    dueAt = startAt - random.nextFloat(12, 32) * DAY_MS;
+    dueAt = startAt - random.generateFloat(12, 32) * DAY_MS;
   });
   return updates.reverse();
 }

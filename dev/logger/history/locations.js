@@ -83,8 +83,8 @@ function getLocation(address) {
     LOCATIONS.find(location => location.address === address) ??
     defineLocation(
       address,
-      random.nextFloat(-9, 9),
-      random.nextFloat(-9, 9),
+      random.generateFloat(-9, 9),
+      random.generateFloat(-9, 9),
       220,
     )
   );

@@ -8,15 +8,15 @@ function createRandom(...seedParts) {
   const digest = createHash('sha256').update(seedParts.join('|')).digest();
   let state = (digest.readUInt32BE(0) % (MODULUS - 1)) + 1;
 
-  function nextFloat(minimum = 0, maximum = 1) {
+  function generateFloat(minimum = 0, maximum = 1) {
     state = (state * MULTIPLIER) % MODULUS;
     return minimum + (state / MODULUS) * (maximum - minimum);
   }
 
   return {
-    nextFloat,
-    nextBoolean: probability => nextFloat() < probability,
-    pickItem: items => items[Math.floor(nextFloat(0, items.length))],
+    generateFloat,
+    generateBoolean: probability => generateFloat() < probability,
+    pickItem: items => items[Math.floor(generateFloat(0, items.length))],
   };
 }
 

@@ -38,9 +38,9 @@ function subdivideSegments(vertices, bendRatio, random) {
     const start = vertices[index - 1];
     const east = end.eastKm - start.eastKm;
     const north = end.northKm - start.northKm;
-    const along = random.nextFloat(0.3, 0.7);
+    const along = random.generateFloat(0.3, 0.7);
     const lateral =
-      bendRatio * random.nextFloat(0.5, 1.4) * random.pickItem([-1, 1]);
+      bendRatio * random.generateFloat(0.5, 1.4) * random.pickItem([-1, 1]);
     const corner = {
       eastKm: start.eastKm + east * along - north * lateral,
       northKm: start.northKm + north * along + east * lateral,

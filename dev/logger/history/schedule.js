@@ -20,11 +20,11 @@ const SATURDAY = 6;
 
 function planLeg(origin, destination, startAt, random) {
   const distanceKm = roundTo(
-    getRoadDistanceKm(origin, destination) * random.nextFloat(0.99, 1.03),
+    getRoadDistanceKm(origin, destination) * random.generateFloat(0.99, 1.03),
     3,
   );
   const speedKmh =
-    Math.min(104, 24 * distanceKm ** 0.29) * random.nextFloat(0.85, 1.12);
+    Math.min(104, 24 * distanceKm ** 0.29) * random.generateFloat(0.85, 1.12);
   return {
     origin,
     destination,
@@ -35,72 +35,76 @@ function planLeg(origin, destination, startAt, random) {
   };
 }
 
-function planTour(stops, startAt, stopDurationMs, random) {
+function planItinerary(stops, startAt, stopDurationMs, random) {
   let departAt = startAt;
   return stops.slice(1).map((destination, index) => {
     const leg = planLeg(stops[index], destination, departAt, random);
-    departAt = leg.endAt + stopDurationMs * random.nextFloat(0.95, 1.05);
+    departAt = leg.endAt + stopDurationMs * random.generateFloat(0.95, 1.05);
     return leg;
   });
 }
 
 function planRoadTrip(sundayStartAt, random) {
   const stops = [HOME, ...random.pickItem(ROAD_TRIPS)];
-  const outboundAt = sundayStartAt - random.nextFloat(14, 16) * HOUR_MS;
-  const returnAt = sundayStartAt + random.nextFloat(11, 14) * HOUR_MS;
+  const outboundAt = sundayStartAt - random.generateFloat(14, 16) * HOUR_MS;
+  const returnAt = sundayStartAt + random.generateFloat(11, 14) * HOUR_MS;
   return [
-    ...planTour(stops, outboundAt, 38 * MINUTE_MS, random),
-    ...planTour([...stops].reverse(), returnAt, 38 * MINUTE_MS, random),
+    ...planItinerary(stops, outboundAt, 38 * MINUTE_MS, random),
+    ...planItinerary([...stops].reverse(), returnAt, 38 * MINUTE_MS, random),
   ];
 }
 
-/** Returns the legs of up to `tourCount` round trips that end by `deadline`. */
-function planDay({ date, tourCount, errands, deadline, random }) {
+/** Returns the legs of up to `roundTripCount` round trips that end by `deadline`. */
+function planDay({ date, roundTripCount, errands, deadline, random }) {
   const getTime = hour => date.getTime() + hour * HOUR_MS;
   const isWeekend = [SATURDAY, SUNDAY].includes(date.getDay());
   const legs = [];
-  let departAt = getTime(random.nextFloat(7, 8.3) + (isWeekend ? 2 : 0));
+  let departAt = getTime(random.generateFloat(7, 8.3) + (isWeekend ? 2 : 0));
 
-  for (let index = 0; index < tourCount && departAt < getTime(22.5); index++) {
-    const slotMs = (getTime(21) - departAt) / (tourCount - index);
+  for (
+    let index = 0;
+    index < roundTripCount && departAt < getTime(22.5);
+    index++
+  ) {
+    const slotMs = (getTime(21) - departAt) / (roundTripCount - index);
     let destination = random.pickItem(
-      random.nextBoolean(0.15) ? RARE_ERRANDS : errands,
+      random.generateBoolean(0.15) ? RARE_ERRANDS : errands,
     );
     let stopDurationMs = clamp(
       slotMs / 3,
       6 * MINUTE_MS,
-      random.nextFloat(0.4, 1.4) * HOUR_MS,
+      random.generateFloat(0.4, 1.4) * HOUR_MS,
     );
-    if (index === 0 && !isWeekend && random.nextBoolean(0.85)) {
+    if (index === 0 && !isWeekend && random.generateBoolean(0.85)) {
       destination = WORK;
       stopDurationMs = 8.4 * HOUR_MS;
-    } else if (index === 0 && isWeekend && random.nextBoolean(0.35)) {
+    } else if (index === 0 && isWeekend && random.generateBoolean(0.35)) {
       destination = random.pickItem(OUTINGS);
       stopDurationMs = 3 * HOUR_MS;
     }
-    const tour = planTour(
+    const roundTrip = planItinerary(
       [HOME, destination, HOME],
       departAt,
       stopDurationMs,
       random,
     );
-    const { endAt } = tour[1];
+    const { endAt } = roundTrip[1];
     if (endAt > deadline) {
       break;
     }
-    legs.push(...tour);
+    legs.push(...roundTrip);
     const pauseMs =
-      ((getTime(20) - endAt) / (tourCount - index)) *
-      random.nextFloat(0.2, 0.7);
+      ((getTime(20) - endAt) / (roundTripCount - index)) *
+      random.generateFloat(0.2, 0.7);
     departAt = endAt + Math.max(5 * MINUTE_MS, pauseMs);
   }
   return legs;
 }
 
 /** Both legs lie within the last hour, so they are "today" in any zone. */
-function planReferenceTour(now, random) {
-  const startAt = now - random.nextFloat(56, 58) * MINUTE_MS;
-  const [outbound, inbound] = planTour(
+function planReferenceLegs(now, random) {
+  const startAt = now - random.generateFloat(56, 58) * MINUTE_MS;
+  const [outbound, inbound] = planItinerary(
     [HOME, MARKET, HOME],
     startAt,
     14 * MINUTE_MS,
@@ -116,14 +120,14 @@ function planLegs({ driveCount, now, density, gapDays }, random) {
     DRIVES_PER_DAY[density],
     driveCount / availableDays,
   );
-  const referenceTour = planReferenceTour(now, random);
-  const deadline = referenceTour[0].startAt - 10 * MINUTE_MS;
+  const referenceLegs = planReferenceLegs(now, random);
+  const deadline = referenceLegs[0].startAt - 10 * MINUTE_MS;
   const recentErrands = ERRANDS.filter(errand => errand !== MARKET);
-  const legs = referenceTour.slice(0, driveCount).reverse();
+  const legs = referenceLegs.slice(0, driveCount).reverse();
   const date = new Date(now);
   date.setHours(0, 0, 0, 0);
   let dayCount = 0;
-  let nextRoadTripDay = random.nextFloat(8, 14);
+  let nextRoadTripDay = random.generateFloat(8, 14);
   let pendingGapDays = gapDays;
 
   while (legs.length < driveCount) {
@@ -132,15 +136,23 @@ function planLegs({ driveCount, now, density, gapDays }, random) {
     dayCount += plannedDays;
     if (isRoadTrip) {
       legs.push(...planRoadTrip(date.getTime(), random).reverse());
-      nextRoadTripDay = dayCount + random.nextFloat(50, 100);
+      nextRoadTripDay = dayCount + random.generateFloat(50, 100);
     } else {
       const backlog =
-        dayCount * drivesPerDay + referenceTour.length - legs.length;
-      const tourCount = Math.floor(backlog / 2 + random.nextFloat(0, 0.6));
+        dayCount * drivesPerDay + referenceLegs.length - legs.length;
+      const roundTripCount = Math.floor(
+        backlog / 2 + random.generateFloat(0, 0.6),
+      );
       const errands =
         legs.length < RECENT_DRIVE_COUNT ? recentErrands : ERRANDS;
       legs.push(
-        ...planDay({ date, tourCount, errands, deadline, random }).reverse(),
+        ...planDay({
+          date,
+          roundTripCount,
+          errands,
+          deadline,
+          random,
+        }).reverse(),
       );
     }
     date.setDate(date.getDate() - plannedDays);

@@ -1,4 +1,4 @@
-// What stands in front of the API: the owner's proxy and its failures.
+// Simulates the owner's reverse proxy and its failures.
 const { TEST_LOGINS } = require('../../testLogins');
 
 function renderPage(title, body) {

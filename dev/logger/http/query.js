@@ -40,7 +40,7 @@ function createDateFilter({ startDate, endDate }, { format, settings }) {
   return row => row.startAt >= startAt && row.endAt <= endAt;
 }
 
-/** Matches as SQL's ILIKE does: case-blind, with % and _ as wildcards. */
+/** Matches as SQL's ILIKE does: case-insensitive, with % and _ as wildcards. */
 function createLocationFilter({ location }, format, addressKeys) {
   if (!location || !format.hasFeature('locationFilter')) {
     return () => true;
@@ -60,8 +60,8 @@ function createDistanceFilter({ minDistance, maxDistance }, format) {
   const minimum = Number(minDistance) || -Infinity;
   const maximum = Number(maxDistance) || Infinity;
   return ({ distanceKm }) =>
-    format.toLength(distanceKm) >= minimum &&
-    format.toLength(distanceKm) <= maximum;
+    format.convertLength(distanceKm) >= minimum &&
+    format.convertLength(distanceKm) <= maximum;
 }
 
 /** Pages `rows` (oldest first) from the newest. A negative `show` gives null. */

@@ -12,7 +12,7 @@ const CAR_EXTERIOR = {
 };
 
 function formatCar(car, database, format) {
-  const createdAt = format.toTime(car.createdAt);
+  const createdAt = format.formatTime(car.createdAt);
   // The counts include the open row, which the lists hide.
   const countRows = (table, openState) =>
     table.getRows(car.id).length + (car.state === openState ? 1 : 0);
@@ -48,8 +48,8 @@ function formatBatteryHealth(car, database, format) {
   const maxRangeKm = hasCharges ? NEW_FULL_RANGE_KM : 0;
   const currentRangeKm = hasCharges ? car.fullRangeKm : 0;
   return {
-    max_range: format.toLength(maxRangeKm),
-    current_range: format.toLength(currentRangeKm),
+    max_range: format.convertLength(maxRangeKm),
+    current_range: format.convertLength(currentRangeKm),
     max_capacity: getRangeEnergyKwh(maxRangeKm),
     current_capacity: getRangeEnergyKwh(currentRangeKm),
     rated_efficiency: hasCharges ? getRangeEnergyKwh(100) : 0,
@@ -60,8 +60,8 @@ function formatBatteryHealth(car, database, format) {
 function formatUpdate(update, format) {
   return {
     update_id: update.id,
-    start_date: format.toTime(update.startAt),
-    end_date: format.toTime(update.endAt),
+    start_date: format.formatTime(update.startAt),
+    end_date: format.formatTime(update.endAt),
     version: update.version,
   };
 }

@@ -12,13 +12,13 @@ function formatCharge(charge, format) {
     ? charge.addedKwh
     : 0;
   const range = {
-    start_range: format.toLength(charge.startRangeKm),
-    end_range: format.toLength(charge.endRangeKm),
+    start_range: format.convertLength(charge.startRangeKm),
+    end_range: format.convertLength(charge.endRangeKm),
   };
   return {
     charge_id: charge.id,
-    start_date: format.toTime(charge.startAt),
-    end_date: format.toTime(charge.endAt),
+    start_date: format.formatTime(charge.startAt),
+    end_date: format.formatTime(charge.endAt),
     address: charge.address,
     charge_energy_added: charge.addedKwh,
     charge_energy_used: Math.max(charge.usedKwh ?? 0, minimumUsedKwh),
@@ -31,9 +31,9 @@ function formatCharge(charge, format) {
     },
     range_ideal: range,
     range_rated: range,
-    outside_temp_avg: format.toTemperature(charge.outsideTempC),
+    outside_temp_avg: format.convertTemperature(charge.outsideTempC),
     odometer: format.hasFeature('chargeOdometer')
-      ? format.toLength(charge.odometerKm)
+      ? format.convertLength(charge.odometerKm)
       : undefined,
     latitude: hasCoordinates ? charge.lat : undefined,
     longitude: hasCoordinates ? charge.lon : undefined,
@@ -47,7 +47,7 @@ function formatSamples(samples, charge, format, { isCurrent }) {
     const readings = getChargerReadings(charge.type, sample.powerKw);
     return {
       detail_id: charge.id * 100000 + index,
-      date: format.toTime(sample.time),
+      date: format.formatTime(sample.time),
       battery_level: sample.batteryLevel,
       usable_battery_level: sample.batteryLevel,
       charge_energy_added: sample.addedKwh,
@@ -63,8 +63,8 @@ function formatSamples(samples, charge, format, { isCurrent }) {
       battery_info: {
         ideal_battery_range: isCurrent
           ? undefined
-          : format.toLength(sample.rangeKm),
-        rated_battery_range: format.toLength(sample.rangeKm),
+          : format.convertLength(sample.rangeKm),
+        rated_battery_range: format.convertLength(sample.rangeKm),
         battery_heater: false,
         battery_heater_on: false,
         battery_heater_no_power: null,
@@ -75,7 +75,7 @@ function formatSamples(samples, charge, format, { isCurrent }) {
         fast_charger_brand: isDc ? 'Tesla' : unknownText,
         fast_charger_type: isDc ? 'Combo' : unknownText,
       },
-      outside_temp: format.toTemperature(charge.outsideTempC),
+      outside_temp: format.convertTemperature(charge.outsideTempC),
     };
   });
 }
@@ -101,7 +101,7 @@ function formatCurrentCharge(charge, format, { isCharging, time }) {
   const durationMin = Math.floor((latest.time - charge.startAt) / MINUTE_MS);
   return {
     charge_id: charge.id,
-    start_date: format.toTime(charge.startAt),
+    start_date: format.formatTime(charge.startAt),
     is_charging: isCharging,
     address: charge.address,
     charge_energy_added: latest.addedKwh,
@@ -113,12 +113,12 @@ function formatCurrentCharge(charge, format, { isCharging, time }) {
       current_battery_level: latest.batteryLevel,
     },
     rated_range: {
-      start_range: format.toLength(charge.startRangeKm),
-      current_range: format.toLength(latest.rangeKm),
-      added_range: format.toLength(latest.rangeKm - charge.startRangeKm),
+      start_range: format.convertLength(charge.startRangeKm),
+      current_range: format.convertLength(latest.rangeKm),
+      added_range: format.convertLength(latest.rangeKm - charge.startRangeKm),
     },
-    outside_temp_avg: format.toTemperature(charge.outsideTempC),
-    odometer: format.toLength(charge.odometerKm),
+    outside_temp_avg: format.convertTemperature(charge.outsideTempC),
+    odometer: format.convertLength(charge.odometerKm),
     charge_details: formatSamples(samples, charge, format, {
       isCurrent: true,
     }).reverse(),

@@ -13,28 +13,30 @@ function formatDrive(drive, format) {
   const endsCold = drive.endUsableBattery !== drive.endBattery;
   const isPrecise = durationMin > 1 && distanceKm > 1 && !endsCold;
   const range = {
-    start_range: format.toLength(drive.startRangeKm),
-    end_range: format.toLength(drive.endRangeKm),
-    range_diff: format.toLength(
+    start_range: format.convertLength(drive.startRangeKm),
+    end_range: format.convertLength(drive.endRangeKm),
+    range_diff: format.convertLength(
       Math.max(0, roundTo(drive.startRangeKm - drive.endRangeKm, 6)),
     ),
   };
   const reply = {
     drive_id: drive.id,
-    start_date: format.toTime(drive.startAt),
-    end_date: format.toTime(drive.endAt),
+    start_date: format.formatTime(drive.startAt),
+    end_date: format.formatTime(drive.endAt),
     start_address: drive.startAddress,
     end_address: drive.endAddress,
     odometer_details: {
-      odometer_start: format.toLength(drive.startOdometerKm),
-      odometer_end: format.toLength(drive.endOdometerKm),
-      odometer_distance: format.toLength(distanceKm),
+      odometer_start: format.convertLength(drive.startOdometerKm),
+      odometer_end: format.convertLength(drive.endOdometerKm),
+      odometer_distance: format.convertLength(distanceKm),
     },
     duration_min: durationMin,
     duration_str: formatDuration(durationMin),
-    speed_max: format.toWholeSpeed(drive.speedMaxKmh),
+    speed_max: format.convertWholeSpeed(drive.speedMaxKmh),
     speed_avg:
-      durationMin === 0 ? 0 : format.toLength((distanceKm / durationMin) * 60),
+      durationMin === 0
+        ? 0
+        : format.convertLength((distanceKm / durationMin) * 60),
     power_max: powerLimits.max,
     power_min: powerLimits.min,
     battery_details: {
@@ -48,26 +50,28 @@ function formatDrive(drive, format) {
     },
     range_ideal: range,
     range_rated: range,
-    outside_temp_avg: format.toTemperature(drive.outsideTempC),
+    outside_temp_avg: format.convertTemperature(drive.outsideTempC),
     inside_temp_avg:
-      drive.outsideTempC === null ? null : format.toTemperature(CABIN_TEMP_C),
+      drive.outsideTempC === null
+        ? null
+        : format.convertTemperature(CABIN_TEMP_C),
   };
   if (format.hasFeature('driveEnergy')) {
     reply.energy_consumed_net = energyKwh > 0 ? energyKwh : null;
     // The real server converts Wh/km as a length, which is wrong in miles.
     reply.consumption_net = isPrecise
-      ? format.toLength((energyKwh * 1000) / distanceKm)
+      ? format.convertLength((energyKwh * 1000) / distanceKm)
       : null;
   }
   return reply;
 }
 
 function formatPolledGroups(rangeKm, drive, format) {
-  const cabinTemp = format.toTemperature(CABIN_TEMP_C);
+  const cabinTemp = format.convertTemperature(CABIN_TEMP_C);
   return {
     climate: {
       inside_temp: cabinTemp,
-      outside_temp: format.toTemperature(drive.outsideTempC),
+      outside_temp: format.convertTemperature(drive.outsideTempC),
       is_climate_on: true,
       fan_status: 3,
       driver_temp_setting: cabinTemp,
@@ -86,9 +90,9 @@ function formatPolledGroups(rangeKm, drive, format) {
 
 function formatRanges(rangeKm, format) {
   return {
-    est_battery_range: format.toLength(roundTo(rangeKm * 0.88, 2)),
-    ideal_battery_range: format.toLength(rangeKm),
-    rated_battery_range: format.toLength(rangeKm),
+    est_battery_range: format.convertLength(roundTo(rangeKm * 0.88, 2)),
+    ideal_battery_range: format.convertLength(rangeKm),
+    rated_battery_range: format.convertLength(rangeKm),
   };
 }
 
@@ -108,12 +112,12 @@ function formatDriveDetail(drive, format, seed) {
       : streamedGroups;
     return {
       detail_id: drive.id * 100000 + index,
-      date: format.toTime(point.time),
+      date: format.formatTime(point.time),
       latitude: point.lat,
       longitude: point.lon,
-      speed: format.toWholeSpeed(point.speedKmh),
+      speed: format.convertWholeSpeed(point.speedKmh),
       power: point.powerKw,
-      odometer: format.toLength(point.odometerKm),
+      odometer: format.convertLength(point.odometerKm),
       battery_level: point.batteryLevel,
       usable_battery_level: point.isPolled ? point.usableBatteryLevel : null,
       elevation: point.isPolled ? null : point.elevationM,

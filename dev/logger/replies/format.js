@@ -8,8 +8,8 @@ const WEEK_MS = 7 * DAY_MS;
 
 /** Formats whole minutes as HH:MM. */
 function formatDuration(minutes) {
-  const pad = value => String(value).padStart(2, '0');
-  return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+  const padTwoDigits = value => String(value).padStart(2, '0');
+  return `${padTwoDigits(Math.floor(minutes / 60))}:${padTwoDigits(minutes % 60)}`;
 }
 
 function createTimeFormatter(timeZone) {
@@ -58,20 +58,20 @@ function createTimeFormatter(timeZone) {
 /** Converts SI values and instants as a server with `settings` does. */
 function createFormat(settings) {
   const { lengthUnit, temperatureUnit, pressureUnit, timeZone } = settings;
-  const toLength = km => (lengthUnit === 'mi' ? km * MILES_PER_KM : km);
+  const convertLength = km => (lengthUnit === 'mi' ? km * MILES_PER_KM : km);
   const serializedRows = new WeakMap();
 
   const format = {
     units: { unit_of_length: lengthUnit, unit_of_temperature: temperatureUnit },
     hasFeature: feature => hasFeature(settings, feature),
-    toLength,
-    toWholeSpeed: kmh => Math.trunc(toLength(kmh)),
-    toTemperature: celsius =>
+    convertLength,
+    convertWholeSpeed: kmh => Math.trunc(convertLength(kmh)),
+    convertTemperature: celsius =>
       celsius !== null && temperatureUnit === 'F'
         ? (celsius * 9) / 5 + 32
         : celsius,
-    toPressure: bar => (pressureUnit === 'psi' ? bar * PSI_PER_BAR : bar),
-    toTime: createTimeFormatter(timeZone),
+    convertPressure: bar => (pressureUnit === 'psi' ? bar * PSI_PER_BAR : bar),
+    formatTime: createTimeFormatter(timeZone),
     serializeRow(row, formatRow) {
       if (!serializedRows.has(row)) {
         serializedRows.set(row, JSON.stringify(formatRow(row, format)));

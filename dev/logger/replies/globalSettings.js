@@ -1,7 +1,7 @@
 const INSTALLED_AT = Date.UTC(2013, 0, 1);
 
 function formatGlobalSettings(teslaMateUrl, format) {
-  const installedAt = format.toTime(INSTALLED_AT);
+  const installedAt = format.formatTime(INSTALLED_AT);
   return {
     setting_id: 1,
     account_info: { inserted_at: installedAt, updated_at: installedAt },

@@ -39,7 +39,7 @@ function formatDrivingDetails(status, format) {
     active_route: {
       destination: route.destination,
       energy_at_arrival: route.arrivalBattery,
-      distance_to_arrival: format.toLength(route.distanceKm),
+      distance_to_arrival: format.convertLength(route.distanceKm),
       minutes_to_arrival: route.minutes,
       traffic_minutes_delay: route.trafficDelayMin,
       location: { latitude: route.lat, longitude: route.lon },
@@ -49,7 +49,7 @@ function formatDrivingDetails(status, format) {
     active_route_longitude: route.lon,
     shift_state: status.shiftState,
     power: status.powerKw,
-    speed: format.toWholeSpeed(status.speedKmh),
+    speed: format.convertWholeSpeed(status.speedKmh),
     heading: status.heading,
     elevation: status.elevationM,
   };
@@ -68,7 +68,7 @@ function formatChargingDetails(status, format) {
     charger_voltage: status.chargerVoltageV,
     charge_current_request: 16,
     charge_current_request_max: 16,
-    scheduled_charging_start_time: format.toTime(status.scheduledChargeAt),
+    scheduled_charging_start_time: format.formatTime(status.scheduledChargeAt),
     time_to_full_charge: status.timeToFullH,
   };
 }
@@ -77,7 +77,7 @@ function formatTyres(status, format) {
   return Object.fromEntries([
     ...WHEELS.map(wheel => [
       `tpms_pressure_${wheel}`,
-      format.toPressure(status.tyrePressuresBar[wheel]),
+      format.convertPressure(status.tyrePressuresBar[wheel]),
     ]),
     ...WHEELS.map(wheel => [
       `tpms_soft_warning_${wheel}`,
@@ -92,8 +92,8 @@ function formatStatus(car, format) {
   return {
     display_name: car.name,
     state: status.state,
-    state_since: format.toTime(status.stateSince),
-    odometer: format.toLength(status.odometerKm),
+    state_since: format.formatTime(status.stateSince),
+    odometer: format.convertLength(status.odometerKm),
     car_status: formatCarStatus(status),
     car_details: CAR_MODEL,
     car_exterior: CAR_EXTERIOR,
@@ -106,8 +106,8 @@ function formatStatus(car, format) {
     driving_details: formatDrivingDetails(status, format),
     climate_details: {
       is_climate_on: status.climateOn,
-      inside_temp: format.toTemperature(status.insideTempC),
-      outside_temp: format.toTemperature(status.outsideTempC),
+      inside_temp: format.convertTemperature(status.insideTempC),
+      outside_temp: format.convertTemperature(status.outsideTempC),
       is_preconditioning: status.preconditioning,
       climate_keeper_mode: status.climateKeeperMode,
     },

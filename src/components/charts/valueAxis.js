@@ -1,6 +1,6 @@
 import { nice, tickStep, ticks } from 'd3-array';
 
-/** Gives a single value a range to sit in, without crossing zero from above. */
+/** Widens a single-value domain, without crossing zero from above. */
 function widenFlatDomain([min, max]) {
   if (max - min > 1e-9) {
     return [min, max];

@@ -2,7 +2,7 @@ import { memo, Fragment } from 'react';
 import useFormatter from '../../hooks/useFormatter';
 import Typography from './Typography';
 
-/** A bold number with a quiet unit. `value` is in SI; `kind` is a formatter quantity. */
+/** A bold number with a muted unit. `value` is in SI; `kind` is a formatter quantity. */
 function Figure({
   kind,
   value,

@@ -10,7 +10,10 @@ import MapPin from './MapPin';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MAX_REGION_DELTA = 90;
 
-const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
+const convertToCoordinate = ({ lat, lon }) => ({
+  latitude: lat,
+  longitude: lon,
+});
 
 /** Draws routes and markers on the platform's map. */
 export default function ProviderMap({
@@ -44,7 +47,7 @@ export default function ProviderMap({
   const renderMarker = (marker, index) => (
     <Marker
       key={index}
-      coordinate={toCoordinate(marker)}
+      coordinate={convertToCoordinate(marker)}
       anchor={CENTER_ANCHOR}
       title={marker.label}
     >
@@ -75,7 +78,7 @@ export default function ProviderMap({
         {routes.map((route, index) => (
           <Polyline
             key={index}
-            coordinates={route.map(toCoordinate)}
+            coordinates={route.map(convertToCoordinate)}
             strokeColor={colors.primary}
             strokeColors={route.map(speedScale.getColor)}
             strokeWidth={4}

@@ -14,7 +14,7 @@ export default function RuntimeProvider({ device, children }) {
   }, [device]);
 
   useEffect(startRuntime, [startRuntime]);
-  // Android can destroy the activity while the JavaScript runtime lives on.
+  // Android can destroy the activity while the JavaScript runtime keeps running.
   useEffect(() => () => runtime?.close(), [runtime]);
 
   if (!runtime) {

@@ -14,7 +14,7 @@ const REPUBLISH_INTERVAL_MS = MINUTE_MS;
 const getSignature = (status, template) =>
   JSON.stringify(buildGlance({ ...status, lastSeenAt: 0 }, template));
 
-/** Either can be null. A `previous` from the future predates a clock change, and loses. */
+/** Either can be null. A `previous` from the future predates a clock change and is ignored. */
 function selectNewerStatus(previous, next) {
   if (!previous || !next) {
     return next ?? previous;
@@ -105,7 +105,7 @@ export default function createGlancePublisher({
       return error;
     }
 
-    // These steps are independent: a locked keychain must not freeze the widget.
+    // These steps are independent: a locked keychain must not block widget updates.
     const previousRecord = record;
     latestStatus = selectNewerStatus(latestStatus, status);
     if (latestStatus) {

@@ -2,7 +2,7 @@ import { decodeEnvelope, encodeEnvelope } from '../storage/envelope';
 
 const STORAGE_KEY = 'glance/record';
 
-/** What the extensions were last handed. It outlives the process, as they do. */
+/** The state last sent to the extensions. Like them, it persists across launches. */
 export const EMPTY_RECORD = {
   carKey: null,
   status: null,

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../utils/time';
 import { buildGlance } from './buildGlance';
 
-// An older status comes from the cache and says nothing about the present.
+// An older status comes from the cache and can be outdated.
 const MAX_STATUS_AGE_MS = MINUTE_MS;
 
 const isCurrent = status =>

@@ -14,7 +14,7 @@ const xmlParser = new XMLParser({
   parseTagValue: false,
 });
 
-// All paths in these helpers are relative to the repository root.
+// All paths in this module are relative to the repository root.
 const resolvePath = filePath => path.join(ROOT_DIRECTORY, filePath);
 const hasFile = filePath => fs.existsSync(resolvePath(filePath));
 const readText = filePath => fs.readFileSync(resolvePath(filePath), 'utf8');
