@@ -38,12 +38,12 @@ function subdivideSegments(vertices, bendRatio, random) {
     const start = vertices[index - 1];
     const east = end.eastKm - start.eastKm;
     const north = end.northKm - start.northKm;
-    const along = random.generateFloat(0.3, 0.7);
+    const longitudinal = random.generateFloat(0.3, 0.7);
     const lateral =
       bendRatio * random.generateFloat(0.5, 1.4) * random.pickItem([-1, 1]);
     const corner = {
-      eastKm: start.eastKm + east * along - north * lateral,
-      northKm: start.northKm + north * along + east * lateral,
+      eastKm: start.eastKm + east * longitudinal - north * lateral,
+      northKm: start.northKm + north * longitudinal + east * lateral,
     };
     return [corner, end];
   });
@@ -76,11 +76,11 @@ function createRoad(origin, destination) {
   const hillHeightM = Math.min(70, getRoadDistanceKm(origin, destination));
 
   function getElevationM(fraction) {
-    const hills =
+    const hillRatio =
       Math.sin(3 * Math.PI * fraction) + Math.sin(7 * Math.PI * fraction) / 3;
     return (
       interpolate(origin.elevationM, destination.elevationM, fraction) +
-      hills * hillHeightM
+      hillRatio * hillHeightM
     );
   }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AUTH_METHODS } from '../../api/authHeaders';
 import {
-  findAddressProblem,
+  findAddressError,
   parseTypedUrl,
 } from '../../services/servers/serverAddress';
 import {
@@ -18,7 +18,7 @@ import Typography from '../common/Typography';
 const SERVER_KINDS = ['selfHosted', 'hosted'];
 
 const isLanHttp = url =>
-  !findAddressProblem(url) && parseTypedUrl(url).protocol === 'http:';
+  !findAddressError(url) && parseTypedUrl(url).protocol === 'http:';
 
 export default function ServerFields({ form, saved }) {
   const { t } = useTranslation();

@@ -46,7 +46,7 @@ export function parseTypedUrl(input) {
 }
 
 /** Returns a key under `servers.validation` naming what is wrong with `input`, or null. */
-export function findAddressProblem(input) {
+export function findAddressError(input) {
   const url = parseTypedUrl(input);
   if (!url) {
     return 'urlInvalid';

@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 import { DEFAULT_PROXY_HEADERS } from '../../api/authHeaders';
 import {
-  findAddressProblem,
+  findAddressError,
   getHostedAddress,
   listBaseUrls,
   parseHostedInstance,
@@ -58,9 +58,9 @@ function validateForMethod(authMethod, schema) {
 }
 
 function validateAddress(url, context) {
-  const problem =
-    url && url.length <= MAX_FIELD_LENGTH && findAddressProblem(url);
-  return !problem || context.createError({ message: getMessageKey(problem) });
+  const errorKey =
+    url && url.length <= MAX_FIELD_LENGTH && findAddressError(url);
+  return !errorKey || context.createError({ message: getMessageKey(errorKey) });
 }
 
 /** Validate with the context `{ server, credential }` of the server being edited. */
