@@ -28,7 +28,7 @@ export default function ActiveCarGate({ children }) {
 
   if (hasCarChanged) {
     return (
-      <Page>
+      <Page title="">
         <ScrollBody>
           <PanelSkeleton count={3} />
         </ScrollBody>

@@ -16,7 +16,7 @@ const END_DATE_MARGIN_MS = 7 * DAY_MS;
 const MAX_ROW_COUNT = 250000;
 
 function buildDateFilter(kind, range) {
-  // A charge can outlast any margin, and charges are cheap, so they get no end date.
+  // A charge can outlast any margin, and the charges query is fast, so they get no end date.
   const hasEndDate = kind === 'drives' && range.to !== undefined;
   return {
     startsFrom: range.from,

@@ -5,15 +5,13 @@ import {
   getCoveringWindow,
   getWindowRange,
   includesMonth,
-  someIncludeMonth,
+  isMonthCovered,
 } from './monthWindows';
 import { ROW_KINDS } from './rowOrder';
 import { getRecentWindow } from './syncHistory';
 
 function isUnread(index, month) {
-  return (
-    !(month in index.months) && someIncludeMonth(index.unreadWindows, month)
-  );
+  return !(month in index.months) && isMonthCovered(index.unreadWindows, month);
 }
 
 function intersectMonth(month, range) {

@@ -37,7 +37,7 @@ export function getCoveringWindow({ from, to }) {
 export const includesMonth = (window, month) =>
   month >= window.from && month < window.to;
 
-export const someIncludeMonth = (windows, month) =>
+export const isMonthCovered = (windows, month) =>
   windows.some(window => includesMonth(window, month));
 
 /** Returns `windows` without the months of `removed`, newest first. */

@@ -42,7 +42,7 @@ function selectPageToSplit(pages) {
 
 /**
  * One NULL column fails its whole page. Halves failed pages until the bad rows
- * stand alone or the effort limit is reached. Page sizes are powers of two.
+ * are isolated or a split limit is reached. Page sizes are powers of two.
  */
 export default async function splitFailedPages(initialPages, fetchPage) {
   let pages = initialPages;

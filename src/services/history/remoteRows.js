@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 import { MINUTE_MS } from '../../utils/time';
 import fetchWindow from './fetchWindow';
-import { getUtcMonth, includesMonth, someIncludeMonth } from './monthWindows';
+import { getUtcMonth, includesMonth, isMonthCovered } from './monthWindows';
 import { TARGET_WINDOW_ROW_COUNT, estimateRowsPerMonth } from './windowPlanner';
 
 const RETENTION_MS = MINUTE_MS;
@@ -11,7 +11,7 @@ function estimateDriveCount(index, car, month) {
   const currentMonth = getUtcMonth(Date.now());
   const isLogged =
     month <= currentMonth && month >= getUtcMonth(car.firstLoggedAt ?? 0);
-  if (isLogged && someIncludeMonth(index.unreadWindows, month)) {
+  if (isLogged && isMonthCovered(index.unreadWindows, month)) {
     return estimateRowsPerMonth(car, car.driveCount, currentMonth + 1);
   }
   return index.months[month]?.rowCounts.drives ?? 0;
