@@ -3,7 +3,7 @@ import { startTransition, useEffect, useState } from 'react';
 const MAX_DELAY_MS = 1000;
 
 /** Mounts expensive content once the thread is idle, so that it does not delay what comes first. */
-export default function IdleMount({ children }) {
+export default function IdleMount({ fallback = null, children }) {
   const [isMounted, setIsMounted] = useState(false);
   useEffect(() => {
     const callbackId = requestIdleCallback(
@@ -12,5 +12,5 @@ export default function IdleMount({ children }) {
     );
     return () => cancelIdleCallback(callbackId);
   }, []);
-  return isMounted ? children : null;
+  return isMounted ? children : fallback;
 }

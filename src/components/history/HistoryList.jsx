@@ -7,6 +7,7 @@ import IdleMount from '../common/IdleMount';
 import buildListItems from './buildListItems';
 import DayHeader from './DayHeader';
 import ListFooter from './ListFooter';
+import ListPreview from './ListPreview';
 import SyncNotice from './SyncNotice';
 
 // New rows arrive at the top; they scroll into view only for an owner who is there.
@@ -97,23 +98,29 @@ export default function HistoryList({
   }
   return (
     <View style={styles.container}>
-      <FlashList
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        stickyHeaderIndices={headerIndexes}
-        maintainVisibleContentPosition={CONTENT_POSITION}
-        overrideProps={FIRST_DRAW}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={3}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        refreshControl={refreshControl}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-      />
+      <IdleMount
+        fallback={
+          <ListPreview header={header} items={items} renderItem={renderItem} />
+        }
+      >
+        <FlashList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          stickyHeaderIndices={headerIndexes}
+          maintainVisibleContentPosition={CONTENT_POSITION}
+          overrideProps={FIRST_DRAW}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={3}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          refreshControl={refreshControl}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+        />
+      </IdleMount>
     </View>
   );
 }

@@ -11,9 +11,15 @@ const TAG_STYLES = {
   private: { icon: 'account-outline', color: 'warning' },
 };
 
+function TagBadge({ tag }) {
+  const { t } = useTranslation();
+  return (
+    <StatusBadge label={t(`logbook.tags.names.${tag}`)} {...TAG_STYLES[tag]} />
+  );
+}
+
 /** The tag and the start of the note, for a drive's list row. */
 export default function DriveAnnotation({ drive }) {
-  const { t } = useTranslation();
   const tag = useLogbookValue(drive.carId, logbook =>
     getDriveTag(logbook, drive),
   );
@@ -26,12 +32,7 @@ export default function DriveAnnotation({ drive }) {
   }
   return (
     <View style={styles.row}>
-      {tag !== NO_TAG && (
-        <StatusBadge
-          label={t(`logbook.tags.names.${tag}`)}
-          {...TAG_STYLES[tag]}
-        />
-      )}
+      {tag !== NO_TAG && <TagBadge tag={tag} />}
       <Typography
         variant="caption"
         color="muted"
