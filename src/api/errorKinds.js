@@ -31,3 +31,8 @@ export const isQueryError = error => error?.kind === 'serverError';
 
 /** The same request can succeed later without the owner changing a setting. */
 export const isTransientError = error => TRANSIENT_KINDS.includes(error?.kind);
+
+/** The server has no finished drive or charge with the requested id. */
+export const isMissingRowError = error =>
+  isQueryError(error) &&
+  error.details.serverMessage.startsWith('No rows were returned');

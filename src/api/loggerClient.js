@@ -1,6 +1,10 @@
 import AppError from '../utils/AppError';
 import createCostClient from './costClient';
-import { isNoResponseError, isQueryError } from './errorKinds';
+import {
+  isNoResponseError,
+  isMissingRowError,
+  isQueryError,
+} from './errorKinds';
 import {
   mapBatteryHealth,
   mapCars,
@@ -35,8 +39,6 @@ const ROW_KINDS = {
 
 const TESLAMATE_PAGE_PATTERN = /<title[^>]*>[^<]*TeslaMate/;
 const NOT_CHARGING_PATTERN = /^No (active charging|current charge)/;
-// Servers before 1.24.0 read "current" as charge id 0.
-const NO_ROWS_PATTERN = /^No rows were returned/;
 
 /** The server accepts whole seconds; a numeric offset's "+" would need escaping. */
 function formatDateFilter(timestamp) {
@@ -185,7 +187,8 @@ export default function createLoggerClient({
         if (NOT_CHARGING_PATTERN.test(serverMessage)) {
           return { isSupported: true, detail: null };
         }
-        if (NO_ROWS_PATTERN.test(serverMessage)) {
+        // Servers before 1.24.0 read "current" as charge id 0.
+        if (isMissingRowError(error)) {
           return { isSupported: false, detail: null };
         }
         throw error;

@@ -5,6 +5,7 @@ import { getDayKey } from '../../utils/calendar';
 import createObservable from '../../utils/createObservable';
 import createDetailCache from './detailCache';
 import createDetailReader from './detailReader';
+import dropDeletedRows from './dropDeletedRows';
 import { listMonths } from './historyIndex';
 import createHistoryStore from './historyStore';
 import createMonthIterator from './monthIterator';
@@ -31,6 +32,8 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
     cache,
     carId: car.id,
     state,
+    filterExistingRows: (kind, rows) =>
+      dropDeletedRows({ client, car: getCar(), kind, rows }),
     onDamagedEntry: repairCache,
   });
   const remoteRows = createRemoteRows({ client, getCar, store });

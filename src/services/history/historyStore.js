@@ -32,6 +32,7 @@ export default function createHistoryStore({
   cache,
   carId,
   state,
+  filterExistingRows,
   onDamagedEntry,
 }) {
   const indexName = `${carId}/index`;
@@ -108,15 +109,17 @@ export default function createHistoryStore({
     const cachedEntry = needsCachedEntry
       ? await cache.readEntry(getEntryName(month))
       : null;
-    const sections = ROW_KINDS.map(kind => {
-      const rows = rowsByKind[kind].get(month) ?? [];
-      const kindGaps = monthGaps.filter(gap => gap.kind === kind);
-      return [
+    const entry = {};
+    for (const kind of ROW_KINDS) {
+      entry[kind] = await buildSectionAroundGaps({
         kind,
-        buildSectionAroundGaps(kind, rows, kindGaps, cachedEntry?.[kind]),
-      ];
-    });
-    return Object.fromEntries(sections);
+        rows: rowsByKind[kind].get(month) ?? [],
+        gaps: monthGaps.filter(gap => gap.kind === kind),
+        cachedSection: cachedEntry?.[kind],
+        filterExistingRows,
+      });
+    }
+    return entry;
   }
 
   async function replaceWindow(

@@ -16,8 +16,17 @@ export function buildSection(kind, rows) {
   return { rows, dayTotals: SUM_BY_DAY[kind](rows) };
 }
 
-/** Builds a section from fetched `rows`, keeping what was cached for `gaps`. */
-export function buildSectionAroundGaps(kind, rows, gaps, cachedSection) {
+/**
+ * Builds a section from fetched `rows`, keeping what was cached for `gaps`.
+ * `filterExistingRows(kind, rows)` resolves with the rows that the server still has.
+ */
+export async function buildSectionAroundGaps({
+  kind,
+  rows,
+  gaps,
+  cachedSection,
+  filterExistingRows,
+}) {
   if (gaps.length === 0 || !cachedSection) {
     return buildSection(kind, rows);
   }
@@ -28,11 +37,12 @@ export function buildSectionAroundGaps(kind, rows, gaps, cachedSection) {
     return cachedCount > rows.length ? cachedSection : buildSection(kind, rows);
   }
   const fetchedStarts = new Set(rows.map(row => row.startAt));
-  const retainedRows = cachedSection.rows.filter(
+  const rowsInGaps = cachedSection.rows.filter(
     ({ startAt }) =>
       !fetchedStarts.has(startAt) &&
       gaps.some(gap => startAt >= gap.from && startAt <= gap.to),
   );
+  const retainedRows = await filterExistingRows(kind, rowsInGaps);
   return buildSection(kind, [...rows, ...retainedRows].sort(compareRows));
 }
 

@@ -122,3 +122,12 @@ test('a database that stops during the split is an error, not more unreadable ro
   expect(history.state.getState().error.kind).toBe('serverError');
   expect(getUnreadable(history).drives).toBe(0);
 });
+
+test('a deleted drive beside an unreadable one is dropped', async () => {
+  const { logger, history } = await createSyncedHistory();
+  const [unreadableDrive, deletedDrive] = logger.getDrives(1).slice(10);
+  logger.updateDrive(1, unreadableDrive.id, UNREADABLE);
+  logger.removeDrive(1, deletedDrive.id);
+  await history.sync({ isFullRead: true });
+  expect(getLifetime(history).driveCount).toBe(299);
+});
