@@ -179,17 +179,20 @@ test('swiping a server reveals its actions', async ({
     .getByRole('radio', { name: 'Garage' })
     .boundingBox();
   const devTools = await page.context().newCDPSession(page);
-  for (let distance = 0; distance <= 220; distance += 20) {
+  // Swipeable ignores a swipe until it has measured its actions, which has no visible sign.
+  await expect(async () => {
+    for (let distance = 0; distance <= 220; distance += 20) {
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: distance === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: x + width - 10 - distance, y: y + 20 }],
+      });
+    }
     await devTools.send('Input.dispatchTouchEvent', {
-      type: distance === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + width - 10 - distance, y: y + 20 }],
+      type: 'touchEnd',
+      touchPoints: [],
     });
-  }
-  await devTools.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-  await app.getText('Edit').click();
+    await app.getText('Edit').click({ timeout: 3000 });
+  }).toPass();
   await expect(app.getField('Name')).toHaveValue('Garage');
 });
 
