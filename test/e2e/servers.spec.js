@@ -179,7 +179,7 @@ test('swiping a server reveals its actions', async ({
     .getByRole('radio', { name: 'Garage' })
     .boundingBox();
   const devTools = await page.context().newCDPSession(page);
-  // Swipeable ignores a swipe until it has measured its actions, which has no visible sign.
+  // Nothing on screen shows when the row is ready for a swipe, so it is repeated.
   await expect(async () => {
     for (let distance = 0; distance <= 220; distance += 20) {
       await devTools.send('Input.dispatchTouchEvent', {
