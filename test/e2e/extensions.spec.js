@@ -3,23 +3,17 @@ const { countStatusRequests } = require('./support/requestCounts');
 
 const POLL_INTERVAL_MS = 10000;
 
-const readGlance = page =>
-  page.evaluate(() => window.standIn.device.extensions.state.getState().glance);
-
-const openUrl = (page, url) =>
-  page.evaluate(value => window.standIn.openUrl(value), url);
-
 /** Ends on Cabin's dashboard, with the widget still on Garage's car. */
-async function launchWithTwoServers({ app, page, startLogger }) {
+async function launchWithTwoServers({ app, startLogger }) {
   const garage = await startLogger({ driveCount: 20 });
   await app.launchWithServer(garage);
-  await expect.poll(() => readGlance(page)).not.toBeNull();
+  const deepLink = await app.readWidgetLink();
   await app.addServer(
     await startLogger({ carNames: ['Comet'], driveCount: 20 }),
     { name: 'Cabin' },
   );
   await expect(app.getText('Comet')).toBeVisible();
-  return { garage, deepLink: (await readGlance(page)).deepLink };
+  return { garage, deepLink };
 }
 
 test('Acceptance check 12: Live activity', async ({
@@ -81,7 +75,7 @@ test('the active car’s poll feeds the widget with no second request', async ({
   await expect
     .poll(async () => {
       await page.clock.runFor(1);
-      return readGlance(page);
+      return app.readGlance();
     })
     .toMatchObject({ batteryLevel: 12 });
   const requestCount = countStatusRequests(logger);
@@ -91,7 +85,7 @@ test('the active car’s poll feeds the widget with no second request', async ({
   await expect
     .poll(async () => {
       await page.clock.runFor(1);
-      return readGlance(page);
+      return app.readGlance();
     })
     .toMatchObject({ batteryLevel: 11 });
 
@@ -104,11 +98,11 @@ test('the widget’s car is polled while another server is active', async ({
   startLogger,
 }) => {
   await page.clock.install();
-  const { garage } = await launchWithTwoServers({ app, page, startLogger });
+  const { garage } = await launchWithTwoServers({ app, startLogger });
   garage.setStatus(1, { batteryLevel: 11 });
   await page.clock.fastForward(POLL_INTERVAL_MS);
   await expect
-    .poll(() => readGlance(page))
+    .poll(app.readGlance)
     .toMatchObject({ carName: 'Pebble', batteryLevel: 11 });
 });
 
@@ -118,7 +112,7 @@ test('the widget’s poll stops after a credential error', async ({
   startLogger,
 }) => {
   await page.clock.install();
-  const { garage } = await launchWithTwoServers({ app, page, startLogger });
+  const { garage } = await launchWithTwoServers({ app, startLogger });
   await app.pressButton('Settings');
   garage.configure({ fault: 'unauthorized' });
   await page.clock.fastForward(POLL_INTERVAL_MS);
@@ -134,24 +128,22 @@ test('the widget’s poll stops after a credential error', async ({
 
 test('choosing another widget car replaces the glance', async ({
   app,
-  page,
   startLogger,
 }) => {
-  await launchWithTwoServers({ app, page, startLogger });
+  await launchWithTwoServers({ app, startLogger });
   await app.pressButton('Settings');
   await expect(app.getByRole('radio', 'Pebble · Garage')).toBeChecked();
   await app.chooseOption('Comet · Cabin');
-  await expect.poll(() => readGlance(page)).toMatchObject({ carName: 'Comet' });
+  await expect.poll(app.readGlance).toMatchObject({ carName: 'Comet' });
 });
 
 test('a link opens its server’s dashboard from another screen', async ({
   app,
-  page,
   startLogger,
 }) => {
-  const { deepLink } = await launchWithTwoServers({ app, page, startLogger });
+  const { deepLink } = await launchWithTwoServers({ app, startLogger });
   await app.pressButton('Settings');
-  await openUrl(page, deepLink);
+  await app.openUrl(deepLink);
   await expect(app.getButton('Switch server')).toContainText('Garage');
 });
 
@@ -160,50 +152,47 @@ test('a link launches the app on its server', async ({
   page,
   startLogger,
 }) => {
-  const { deepLink } = await launchWithTwoServers({ app, page, startLogger });
+  const { deepLink } = await launchWithTwoServers({ app, startLogger });
   await page.goto(`/?link=${deepLink}`);
   await expect(app.getText('Pebble')).toBeVisible();
 });
 
 test('a link asks before it discards typed text', async ({
   app,
-  page,
   startLogger,
 }) => {
-  const { deepLink } = await launchWithTwoServers({ app, page, startLogger });
+  const { deepLink } = await launchWithTwoServers({ app, startLogger });
   await app.pressButton('Switch server');
   await app.pressButton('Add server');
   await app.getField('Name').fill('Office');
-  await openUrl(page, deepLink);
+  await app.openUrl(deepLink);
   await app.pressButton('Discard');
   await expect(app.getButton('Switch server')).toContainText('Garage');
 });
 
 test('links that name no saved server are ignored', async ({
   app,
-  page,
   startLogger,
 }) => {
   await app.launchWithServer(await startLogger());
   await app.pressButton('Settings');
-  await openUrl(page, 'joulebook://car/unknown-server/1');
-  await openUrl(page, 'joulebook://open');
+  await app.openUrl('joulebook://car/unknown-server/1');
+  await app.openUrl('joulebook://open');
   await app.pressButton('Back');
   await expect(app.getButton('Switch server')).toContainText('Garage');
 });
 
 test('the widget’s link opens its own car while another is chosen', async ({
   app,
-  page,
   startLogger,
 }) => {
   await app.launchWithServer(
     await startLogger({ carNames: ['Pebble', 'Comet'], driveCount: 20 }),
   );
-  await expect.poll(() => readGlance(page)).not.toBeNull();
+  const deepLink = await app.readWidgetLink();
   await app.pressButton('Car');
   await app.pressButton('Comet');
   await expect(app.getButton('Car')).toContainText('Comet');
-  await openUrl(page, (await readGlance(page)).deepLink);
+  await app.openUrl(deepLink);
   await expect(app.getButton('Car')).toContainText('Pebble');
 });

@@ -1,4 +1,5 @@
 const { expect, test } = require('./support/fixtures');
+const { holdRequests } = require('./support/holdRequests');
 const { launchScenario, readSharedFile } = require('./support/logbookScenario');
 
 let logger;
@@ -151,19 +152,15 @@ test('an offline export asks before sharing', async ({ app, page }) => {
 
 test('a cancelled export shares nothing', async ({ app, page }) => {
   const fileNames = [];
-  const pendingRequests = [];
   page.on('download', download => fileNames.push(download.suggestedFilename()));
   await app.pressButton('Drives');
-  logger.setInterceptor((_request, _response, next) =>
-    pendingRequests.push(next),
-  );
+  const resumeRequests = holdRequests(logger);
   await app.pressButton('Export CSV');
   await expect(
     app.getByRole('progressbar', 'Preparing the file'),
   ).toBeVisible();
   await app.pressButton('Cancel');
-  logger.setInterceptor(null);
-  pendingRequests.forEach(resumeRequest => resumeRequest());
+  resumeRequests();
   await readSharedFile({ app, page }, 'Export CSV');
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(fileNames).toHaveLength(1);

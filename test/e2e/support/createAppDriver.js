@@ -26,6 +26,10 @@ function createAppDriver(page) {
     page.getByLabel(label, { exact: true }).filter({ visible: true });
   const pressButton = name => getButton(name).click();
   const chooseOption = name => getByRole('radio', name).click();
+  const readGlance = () =>
+    page.evaluate(
+      () => window.standIn.device.extensions.state.getState().glance,
+    );
 
   async function fillServerForm(
     logger,
@@ -56,6 +60,7 @@ function createAppDriver(page) {
     getByRole,
     getField,
     pressButton,
+    readGlance,
     // Screens lower in the stack stay mounted but hidden.
     getText: text =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
@@ -76,6 +81,14 @@ function createAppDriver(page) {
       await pressButton('Switch server');
       await page.getByRole('radio', { name }).click();
     },
+
+    /** Resolves with the link that the widget opens, once it shows a car. */
+    async readWidgetLink() {
+      await expect.poll(readGlance).not.toBeNull();
+      return (await readGlance()).deepLink;
+    },
+
+    openUrl: url => page.evaluate(value => window.standIn.openUrl(value), url),
 
     setSwitches: switches =>
       page.evaluate(values => window.standIn.setSwitches(values), switches),
