@@ -5,10 +5,9 @@ import {
   probeCostAccess,
   saveCostToken,
 } from '../services/chargeCost';
-import buildCostPageUrl from '../services/costPageUrl';
-import { MINUTE_MS } from '../utils/time';
-import useCachedQuery, { getServerQueryKey } from './useCachedQuery';
+import { getServerQueryKey } from './useCachedQuery';
 import useConnection from './useConnection';
+import useCostPageUrl from './useCostPageUrl';
 import useRuntime from './useRuntime';
 import useSession from './useSession';
 
@@ -34,20 +33,13 @@ export default function useChargeCost({ carId, id }) {
     queryFn: ({ signal }) => probeCostAccess(context, charge, signal),
     enabled: !isOffline,
   });
-  const teslaMateUrl = useCachedQuery({
-    name: 'teslaMateUrl',
-    // The cache reads back only objects.
-    fetchData: async options => ({
-      url: await session.client.getTeslaMateUrl(options),
-    }),
-    staleTime: MINUTE_MS,
-  }).data?.url;
+  const costPageUrl = useCostPageUrl(id);
 
   return {
     ...data,
     error,
     refetch,
-    costPageUrl: buildCostPageUrl(teslaMateUrl, id),
+    costPageUrl,
 
     async saveToken(token) {
       queryClient.setQueryData(

@@ -22,6 +22,14 @@ async function openRunningCharge({ app, detail, logger, page }) {
   await expect(detail.getText('In progress')).toBeVisible();
 }
 
+async function openCostPage({ app, page }) {
+  const [costPage] = await Promise.all([
+    page.context().waitForEvent('page'),
+    app.getByRole('link', 'Edit in TeslaMate').click(),
+  ]);
+  return costPage;
+}
+
 test('Acceptance check 7: Charging cost', async ({ app, detail, logger }) => {
   await openCharge({ app, detail, logger });
 
@@ -38,15 +46,34 @@ test('a read-only server links to the cost page of TeslaMate', async ({
   logger.configure({ teslaMateUrl: `${logger.url}/teslamate/` });
   const charge = await openCharge({ app, detail, logger });
 
-  const [costPage] = await Promise.all([
-    page.context().waitForEvent('page'),
-    app.getByRole('link', 'Edit in TeslaMate').click(),
-  ]);
+  const costPage = await openCostPage({ app, page });
 
   await expect(costPage).toHaveURL(
     `${logger.url}/teslamate/charge-cost/${charge.id}`,
   );
   await expect(app.getButton('Edit cost')).toBeHidden();
+});
+
+test("the owner's TeslaMate address replaces the reported one", async ({
+  app,
+  detail,
+  logger,
+  page,
+}) => {
+  logger.configure({ teslaMateUrl: logger.url });
+  const charge = await openCharge({ app, detail, logger });
+  await (await openCostPage({ app, page })).close();
+
+  await app.pressButton('Wrong address?');
+  await app
+    .getField('TeslaMate address (optional)')
+    .fill(` ${new URL(logger.url).host}/teslamate/ `);
+  await app.pressButton('Save');
+  await detail.openRow('Charges', 'Home');
+
+  await expect(await openCostPage({ app, page })).toHaveURL(
+    `${logger.url}/teslamate/charge-cost/${charge.id}`,
+  );
 });
 
 test('opening a slow DC charge corrects its type in the list', async ({

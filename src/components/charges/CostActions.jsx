@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../config/metrics';
 import useConnection from '../../hooks/useConnection';
+import useSession from '../../hooks/useSession';
 import Pill from '../common/Pill';
 import Typography from '../common/Typography';
 
@@ -19,6 +21,8 @@ function selectHintKey({ access, error }, isOffline) {
 /** The ways to change a cost that this server offers. `chargeCost` comes from useChargeCost. */
 export default function CostActions({ chargeCost, onEdit }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { server } = useSession();
   const { isOffline } = useConnection();
   const { access, costPageUrl, error, refetch } = chargeCost;
   const openCostPage = useMutation({
@@ -43,6 +47,15 @@ export default function CostActions({ chargeCost, onEdit }) {
           label={t('details.cost.openPage')}
           disabled={isOffline}
           onPress={() => openCostPage.mutate()}
+        />
+      )}
+      {/* The app cannot tell whether the browser reached the page. */}
+      {!openCostPage.isIdle && (
+        <Pill
+          label={t('details.cost.changeAddress')}
+          onPress={() =>
+            navigation.navigate('ServerEditor', { serverId: server.id })
+          }
         />
       )}
       {error && !isOffline && (

@@ -124,6 +124,15 @@ export default function ServerFields({ form, saved }) {
           {CREDENTIAL_FIELDS[values.authMethod].map(renderCredentialField)}
         </Panel>
       )}
+      <Panel>
+        <FormField
+          control={control}
+          name="teslaMateUrl"
+          label={t('servers.fields.teslaMateUrl')}
+          hint={t('servers.hints.teslaMateUrl')}
+          inputMode="url"
+        />
+      </Panel>
     </>
   );
 }

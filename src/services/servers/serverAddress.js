@@ -45,9 +45,8 @@ export function parseTypedUrl(input) {
   return httpUrl && URL.parse(`${inferScheme(httpUrl)}://${authority}`);
 }
 
-/** Returns a key under `servers.validation` naming what is wrong with `input`, or null. */
-export function findAddressError(input) {
-  const url = parseTypedUrl(input);
+/** Returns a key under `servers.validation` unless `url` is a usable http or https URL, else null. */
+export function findWebUrlError(url) {
   if (!url) {
     return 'urlInvalid';
   }
@@ -55,8 +54,15 @@ export function findAddressError(input) {
     return 'urlScheme';
   }
   // The polyfill does not apply IDNA, so "example。com" would pass as a one-label LAN name.
-  if (/[^\x20-\x7e]/.test(url.hostname)) {
-    return 'urlInternational';
+  return /[^\x20-\x7e]/.test(url.hostname) ? 'urlInternational' : null;
+}
+
+/** Returns a key under `servers.validation` naming what is wrong with the server address `input`, or null. */
+export function findAddressError(input) {
+  const url = parseTypedUrl(input);
+  const webUrlError = findWebUrlError(url);
+  if (webUrlError) {
+    return webUrlError;
   }
   if (url.hostname.replace(/\.$/, '') === HOSTED_DOMAIN) {
     return 'urlFleetProxy';

@@ -7,6 +7,10 @@ import {
   parseHostedInstance,
   parseTypedUrl,
 } from './serverAddress';
+import {
+  findTeslaMateAddressError,
+  parseTeslaMateAddress,
+} from './teslaMateAddress';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_FIELD_LENGTH = 8000;
@@ -42,10 +46,10 @@ export function canKeepSecret(values, { server, credential }) {
   );
 }
 
-const requiredText = string()
+const optionalText = string()
   .trim()
-  .required(getMessageKey('required'))
   .max(MAX_FIELD_LENGTH, getMessageKey('tooLong'));
+const requiredText = optionalText.required(getMessageKey('required'));
 const headerName = requiredText
   .transform(name => name.replace(/:$/, ''))
   .matches(HEADER_NAME_PATTERN, getMessageKey('headerName'));
@@ -57,10 +61,14 @@ function validateForMethod(authMethod, schema) {
   );
 }
 
-function validateAddress(url, context) {
-  const errorKey =
-    url && url.length <= MAX_FIELD_LENGTH && findAddressError(url);
-  return !errorKey || context.createError({ message: getMessageKey(errorKey) });
+/** Returns a yup test that fails with the message key from `findError(text)`. */
+function createAddressTest(findError) {
+  return (text, context) => {
+    const errorKey = text && text.length <= MAX_FIELD_LENGTH && findError(text);
+    return (
+      !errorKey || context.createError({ message: getMessageKey(errorKey) })
+    );
+  };
 }
 
 /** Validate with the context `{ server, credential }` of the server being edited. */
@@ -74,8 +82,13 @@ export const serverSchema = object({
   authMethod: string(),
   url: string().when('kind', {
     is: 'selfHosted',
-    then: () => requiredText.test('address', validateAddress),
+    then: () =>
+      requiredText.test('address', createAddressTest(findAddressError)),
   }),
+  teslaMateUrl: optionalText.test(
+    'address',
+    createAddressTest(findTeslaMateAddressError),
+  ),
   instance: string().when('kind', {
     is: 'hosted',
     then: () =>
@@ -124,6 +137,7 @@ export function buildFormValues({ server, credential }) {
     name: server?.name ?? '',
     kind: server?.kind ?? 'selfHosted',
     url: server?.baseUrl ?? '',
+    teslaMateUrl: server?.teslaMateUrl ?? '',
     instance: isHosted ? parseHostedInstance(server.baseUrl) : '',
     authMethod: server?.authMethod ?? 'none',
     username: '',
@@ -158,6 +172,7 @@ export function buildServerDraft(values, saved) {
     authMethod,
     origin: url.origin,
     host: url.host,
+    teslaMateUrl: parseTeslaMateAddress(values.teslaMateUrl),
     // An unchanged address keeps the reading that was confirmed when it was saved.
     baseUrls:
       baseUrls.at(-1) === saved.server?.baseUrl

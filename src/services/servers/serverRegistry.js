@@ -21,7 +21,8 @@ export async function saveServer(
   draft,
   savedServer,
 ) {
-  const { name, kind, authMethod, origin, host, credential } = draft;
+  const { name, kind, authMethod, origin, host, teslaMateUrl, credential } =
+    draft;
   const server = {
     id: savedServer?.id ?? createUuid(),
     createdAt: savedServer?.createdAt ?? Date.now(),
@@ -31,6 +32,7 @@ export async function saveServer(
     authMethod,
     origin,
     host,
+    teslaMateUrl,
   };
 
   await sessions.runWithoutSession(async () => {

@@ -4,6 +4,7 @@ const serversSlice = createSlice({
   name: 'servers',
   initialState: {
     // `{ id, name, baseUrl, origin, host, kind, authMethod, createdAt }`, without secrets.
+    // An optional `teslaMateUrl` overrides the web address that the server reports.
     list: [],
     activeId: null,
     // By server id, outside `list`: changing a server's record restarts its session.

@@ -77,8 +77,8 @@ test.each([
   ['ftp://nas.local', 'urlScheme'],
   ['https://api.myteslamate.com/?token=1', 'urlFleetProxy'],
   ['   ', 'required'],
-])('the address %j is refused with %s', (url, problem) => {
-  expect(() => submitForm({ url })).toThrow(`servers.validation.${problem}`);
+])('the address %j is refused with %s', (url, errorKey) => {
+  expect(() => submitForm({ url })).toThrow(`servers.validation.${errorKey}`);
 });
 
 test('an oversized address is refused', () => {
@@ -153,5 +153,49 @@ describe('an empty secret while editing', () => {
     expect(() => submitForm({ url: 'https://two.example.com' }, saved)).toThrow(
       'servers.validation.required',
     );
+  });
+});
+
+describe('the TeslaMate address', () => {
+  const submitAddress = teslaMateUrl =>
+    submitForm({ url: 'nas', teslaMateUrl });
+
+  test.each([
+    ['  ', null],
+    ['tm.example.com', 'https://tm.example.com'],
+    ['  HTTPS://TM.Example.COM/  ', 'https://tm.example.com'],
+    ['http://tm.example.com', 'http://tm.example.com'],
+    ['192.168.1.20:4000/', 'http://192.168.1.20:4000'],
+    ['example.com/TeslaMate/?token=1#top', 'https://example.com/TeslaMate'],
+    ['example.com/tm/charge-cost/12', 'https://example.com/tm'],
+  ])('%j is saved as %j', (input, expectedUrl) => {
+    expect(submitAddress(input).teslaMateUrl).toBe(expectedUrl);
+  });
+
+  test.each([
+    ['not a url', 'urlInvalid'],
+    ['ftp://nas.local', 'urlScheme'],
+    ['file:///etc/hosts', 'urlScheme'],
+    ['example。com', 'urlInternational'],
+    ['owner:secret@tm.example.com', 'urlLogin'],
+    ['https://:secret@tm.example.com', 'urlLogin'],
+  ])('%j is refused with %s', (input, errorKey) => {
+    expect(() => submitAddress(input)).toThrow(
+      `servers.validation.${errorKey}`,
+    );
+  });
+
+  test('is empty for a server stored without the field', () => {
+    const saved = { server: buildServer('http://nas'), credential: null };
+    expect(submitForm({}, saved).teslaMateUrl).toBeNull();
+  });
+
+  test('is kept when another field is edited', () => {
+    const server = buildServer('http://nas', {
+      teslaMateUrl: 'http://nas:4000',
+    });
+    expect(
+      submitForm({ name: 'Cabin' }, { server, credential: null }).teslaMateUrl,
+    ).toBe('http://nas:4000');
   });
 });

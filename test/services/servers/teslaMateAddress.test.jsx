@@ -1,4 +1,4 @@
-import buildCostPageUrl from '../../src/services/costPageUrl';
+import { buildCostPageUrl } from '../../../src/services/servers/teslaMateAddress';
 
 test.each([
   ['http://car.local:4000', 'http://car.local:4000/charge-cost/7'],
