@@ -83,6 +83,20 @@ test('rotation and resizing do not recreate MainActivity', () => {
   );
 });
 
+test('a new font scale does not recreate MainActivity', () => {
+  expect(mainActivity.attributes['android:configChanges'].split('|')).toContain(
+    'fontScale',
+  );
+});
+
+test('React Native lays out again when the font scale changes', () => {
+  expect(
+    readText(
+      'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/internal/featureflags/ReactNativeFeatureFlagsDefaults.kt',
+    ),
+  ).toContain('enableFontScaleChangesUpdatingLayout(): Boolean = true');
+});
+
 test('the app is resizable', () => {
   const [application] = filterByTag(appManifest, 'application');
 
