@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import useAppLock from './useAppLock';
 import useShareFile from './useShareFile';
 
 // Each step renders the dialog again.
@@ -12,16 +13,21 @@ const PROGRESS_STEP_COUNT = 20;
 export default function useFileExport(buildExport) {
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef(null);
+  const lock = useAppLock();
   const share = useShareFile();
   const build = useMutation({
-    mutationFn: signal =>
-      buildExport({
+    async mutationFn(signal) {
+      const result = await buildExport({
         signal,
         onProgress: fraction =>
           setProgress(
             Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
           ),
-      }),
+      });
+      // The share sheet is a system window, which would open above the lock screen.
+      await lock.waitUntilUnlocked();
+      return result;
+    },
   });
   useEffect(() => () => controllerRef.current?.abort(), []);
 

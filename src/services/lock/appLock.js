@@ -86,6 +86,18 @@ export default function createAppLock({ device, store, labels }) {
     unlockApp: () => unlockWith(confirmIdentity),
     unlockWithPasscode: () => unlockWith(confirmPasscode),
 
+    waitUntilUnlocked: () =>
+      new Promise(resolve => {
+        function resolveIfUnlocked({ status }) {
+          if (status === 'unlocked') {
+            unsubscribe();
+            resolve();
+          }
+        }
+        const unsubscribe = state.subscribe(resolveIfUnlocked);
+        resolveIfUnlocked(state.getState());
+      }),
+
     /**
      * A return to a locked app does not prompt: Android's passcode screen
      * backgrounds the app, so cancelling it would otherwise open it again.
