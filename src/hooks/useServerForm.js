@@ -39,7 +39,7 @@ export default function useServerForm(saved) {
   function moveLoginOutOfUrl() {
     const url = parseTypedUrl(form.getValues('url'));
     const login = readUrlLogin(url);
-    if (!login) {
+    if (!login || form.getValues('kind') === 'hosted') {
       return;
     }
     form.setValue('url', url.origin + url.pathname);

@@ -121,6 +121,19 @@ test('a login typed into the address moves to the keychain', async ({
   await expect(app.getText('60%')).toBeVisible();
 });
 
+test('a login left in the address does not replace the hosted token', async ({
+  page,
+  app,
+}) => {
+  await openEditor(page, app);
+  await app.getField('Server URL').fill('owner:password@127.0.0.1');
+  await app.chooseOption('Hosted service');
+  await app.getField('API token').fill('hosted-token');
+  await app.pressButton('Save');
+  await expect(app.getText('Fill in this field.').first()).toBeVisible();
+  await expect(app.getField('API token')).toHaveValue('hosted-token');
+});
+
 test('a LAN http address shows a warning', async ({ page, app }) => {
   await openEditor(page, app);
   await app.getField('Server URL').fill('http://127.0.0.1');
