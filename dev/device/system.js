@@ -3,7 +3,6 @@ import { getSwitches, setSwitches } from './switches';
 import { answerPrompt } from './unlockPrompts';
 
 export default {
-  hasMapProvider: () => false,
   getElapsedRealtime: async () => getElapsedRealtime(),
   isDeviceSecure: async () => getSwitches().hasPasscode,
 

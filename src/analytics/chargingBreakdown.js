@@ -8,23 +8,18 @@ const MIN_COST_DISTANCE_KM = 100;
 const CHARGE_TYPES = ['AC', 'DC'];
 
 /** The server reports an unknown draw as equal to the energy added, so those charges are excluded. */
-function calculateLoss(charges) {
+function calculateLossPercent(charges) {
   const { chargeCount, usedKwh, addedKwh } = sumCharges(
     charges.filter(charge => charge.usedKwh > charge.addedKwh),
   );
-  return chargeCount === 0
-    ? { lostKwh: null, lossPercent: null }
-    : {
-        lostKwh: usedKwh - addedKwh,
-        lossPercent: (1 - addedKwh / usedKwh) * 100,
-      };
+  return chargeCount === 0 ? null : (1 - addedKwh / usedKwh) * 100;
 }
 
 function summarizeCharges(charges) {
   const totals = sumCharges(charges);
   return {
     ...totals,
-    ...calculateLoss(charges),
+    lossPercent: calculateLossPercent(charges),
     costPerKwh: calculateCostPerKwh(totals.cost, totals.pricedKwh),
   };
 }

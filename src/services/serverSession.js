@@ -63,7 +63,6 @@ export default function createServerSession({ server, device }) {
     cacheStatus,
     client,
     connection,
-    getAuthHeaders,
     readStatus: createStatusReader(client),
 
     /** Does not wait for the write; a failure becomes `cacheStatus.error`. */

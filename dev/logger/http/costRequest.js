@@ -37,8 +37,7 @@ function parseAmount(name, value) {
   return Number(value).toFixed(2);
 }
 
-/** Validates the fields that a write and an undo share. */
-function parseChangeRequest(request, extraKeys = []) {
+function parseWriteRequest(request) {
   if (!request.is('application/json')) {
     throw new CostError(
       415,
@@ -47,7 +46,7 @@ function parseChangeRequest(request, extraKeys = []) {
     );
   }
   const { body } = request;
-  const allowedKeys = ['request_id', 'expected_cost', ...extraKeys];
+  const allowedKeys = ['request_id', 'expected_cost', 'cost', 'currency'];
   if (
     Array.isArray(body) ||
     Object.keys(body).some(key => !allowedKeys.includes(key))
@@ -67,32 +66,28 @@ function parseChangeRequest(request, extraKeys = []) {
   if (body.expected_cost === undefined) {
     throw new CostError(422, 'invalid_request', 'expected_cost is missing');
   }
-  return {
-    request_id: body.request_id.toLowerCase(),
-    old_cost:
-      body.expected_cost === null
-        ? null
-        : parseAmount('expected_cost', body.expected_cost),
-  };
-}
-
-function parseWriteRequest(request) {
-  const fields = parseChangeRequest(request, ['cost', 'currency']);
-  const newCost = parseAmount('cost', request.body.cost);
-  if (request.body.currency !== CURRENCY) {
+  const oldCost =
+    body.expected_cost === null
+      ? null
+      : parseAmount('expected_cost', body.expected_cost);
+  const newCost = parseAmount('cost', body.cost);
+  if (body.currency !== CURRENCY) {
     throw new CostError(
       422,
       'invalid_currency',
       `currency must be ${CURRENCY}`,
     );
   }
-  return { ...fields, new_cost: newCost };
+  return {
+    request_id: body.request_id.toLowerCase(),
+    old_cost: oldCost,
+    new_cost: newCost,
+  };
 }
 
 module.exports = {
   CURRENCY,
   CostError,
   assertWriteToken,
-  parseChangeRequest,
   parseWriteRequest,
 };

@@ -1,11 +1,10 @@
-// The cost routes of the bastelbert/teslamateapi fork.
+// The cost routes of the bastelbert/teslamateapi fork, except undo, which the app does not use.
 const express = require('express');
 const { DEFAULT_SETTINGS } = require('../settings');
 const {
   CURRENCY,
   CostError,
   assertWriteToken,
-  parseChangeRequest,
   parseWriteRequest,
 } = require('./costRequest');
 const { parseInteger } = require('./query');
@@ -69,25 +68,6 @@ function createCostRoutes(database) {
     return { charge, isCompleted };
   }
 
-  function assertUndoable(charge, requestId) {
-    const latest = findLatestChange(charge);
-    if (latest.request_id !== requestId) {
-      throw new CostError(
-        409,
-        'not_latest_change',
-        'charge has a later change',
-      );
-    }
-    if (latest.new_cost !== formatCost(charge)) {
-      throw new CostError(
-        409,
-        'changed_externally',
-        'cost was edited elsewhere',
-        { current_cost: formatCost(charge) },
-      );
-    }
-  }
-
   function applyChange(response, fields) {
     const previous = findChange(fields.request_id);
     if (previous) {
@@ -114,13 +94,9 @@ function createCostRoutes(database) {
         { current_cost: formatCost(charge) },
       );
     }
-    if (fields.kind === 'undo') {
-      assertUndoable(charge, fields.undo_of);
-    }
-    const cost = fields.new_cost === null ? null : Number(fields.new_cost);
     database.charges.replaceRow(fields.car_id, charge.id, row => ({
       ...row,
-      cost,
+      cost: Number(fields.new_cost),
     }));
     const change = {
       ...fields,
@@ -161,31 +137,11 @@ function createCostRoutes(database) {
     });
   }
 
-  function undoChange(request, response) {
-    const target = findChange(request.params.requestId.toLowerCase());
-    if (!target) {
-      throw new CostError(
-        404,
-        'change_not_found',
-        'no change has this request id',
-      );
-    }
-    return applyChange(response, {
-      ...parseChangeRequest(request),
-      kind: 'undo',
-      car_id: target.car_id,
-      charge_id: target.charge_id,
-      new_cost: target.old_cost,
-      undo_of: target.request_id,
-    });
-  }
-
   const parseBody = express.json({ limit: '4kb' });
   return express
     .Router()
     .get(COST_PATH, guardCostRoute, readCost)
     .put(COST_PATH, guardCostRoute, parseBody, writeCost)
-    .post('/changes/:requestId/undo', guardCostRoute, parseBody, undoChange)
     .use(sendCostError);
 }
 
