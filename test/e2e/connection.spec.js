@@ -42,7 +42,7 @@ test('Acceptance check 4: Live refresh', async ({ page, app, startLogger }) => {
 
 test('polling stops in the background', async ({ page, app, startLogger }) => {
   await launchIdleApp({ page, app, startLogger });
-  await app.setForeground(false);
+  await app.leaveApp();
   await pauseClock(page);
   expect(await listRequestsOfNextInterval(page)).toEqual([]);
 });

@@ -163,39 +163,27 @@ test('one finger moves the cursor on every chart and the map', async ({
   }).toPass();
 });
 
-test('a vertical drag on a chart scrolls the page', async ({
-  app,
-  detail,
-  logger,
-  page,
-}) => {
-  await page.setViewportSize({ ...page.viewportSize(), height: 600 });
-  await openDrive({ app, detail, logger });
-  const chart = detail.getChart('Speed');
+for (const [target, getTarget] of [
+  ['a chart', detail => detail.getChart('Speed')],
+  ['the map', detail => detail.getMap()],
+]) {
+  test(`a vertical drag on ${target} scrolls the page`, async ({
+    app,
+    detail,
+    logger,
+    page,
+  }) => {
+    await page.setViewportSize({ ...page.viewportSize(), height: 600 });
+    await openDrive({ app, detail, logger });
+    const element = getTarget(detail);
 
-  const initialBox = await dragFinger(page, chart, { deltaY: -120 });
+    const initialBox = await dragFinger(page, element, { deltaY: -100 });
 
-  await expect
-    .poll(async () => (await chart.boundingBox()).y)
-    .toBeLessThan(initialBox.y);
-});
-
-test('a vertical drag on the map scrolls the page', async ({
-  app,
-  detail,
-  logger,
-  page,
-}) => {
-  await page.setViewportSize({ ...page.viewportSize(), height: 600 });
-  await openDrive({ app, detail, logger });
-  const map = detail.getMap();
-
-  const initialBox = await dragFinger(page, map, { deltaY: -100 });
-
-  await expect
-    .poll(async () => (await map.boundingBox()).y)
-    .toBeLessThan(initialBox.y);
-});
+    await expect
+      .poll(async () => (await element.boundingBox()).y)
+      .toBeLessThan(initialBox.y);
+  });
+}
 
 test('the cursor shows only while the mouse is over a chart', async ({
   app,

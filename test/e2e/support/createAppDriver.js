@@ -93,18 +93,7 @@ function createAppDriver(page) {
     setSwitches: switches =>
       page.evaluate(values => window.standIn.setSwitches(values), switches),
 
-    /** react-native-web derives AppState from the page's visibility. */
-    setForeground: isForeground =>
-      page.evaluate(
-        value => {
-          Object.defineProperty(document, 'visibilityState', {
-            value,
-            configurable: true,
-          });
-          document.dispatchEvent(new Event('visibilitychange'));
-        },
-        isForeground ? 'visible' : 'hidden',
-      ),
+    leaveApp: () => page.evaluate(() => window.standIn.leaveApp()),
 
     /** Resolves with every stored text by key. */
     readStorage: () =>

@@ -26,10 +26,6 @@ function listFiles(directory, extension) {
     .map(filePath => path.join(directory, filePath));
 }
 
-/** Returns the first capture group of each match of the global `pattern`. */
-const findCaptures = (text, pattern) =>
-  [...text.matchAll(pattern)].map(match => match[1]);
-
 function flattenNodes(nodes) {
   return nodes
     .filter(node => !('#text' in node))
@@ -78,7 +74,6 @@ module.exports = {
   MODULES,
   filterByTag,
   findByAndroidName,
-  findCaptures,
   getAndroidName,
   getKotlinConstant,
   getResourcePath,

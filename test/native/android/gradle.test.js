@@ -1,9 +1,5 @@
-import {
-  APPLICATION_MODULES,
-  MODULES,
-  findCaptures,
-  readText,
-} from './androidProject';
+import findCaptures from '../findCaptures';
+import { APPLICATION_MODULES, MODULES, readText } from './androidProject';
 
 const getSetting = name =>
   findCaptures(

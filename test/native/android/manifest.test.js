@@ -1,8 +1,8 @@
+import findCaptures from '../findCaptures';
 import {
   APPLICATION_MODULES,
   filterByTag,
   findByAndroidName,
-  findCaptures,
   getAndroidName,
   getResourcePath,
   readElements,

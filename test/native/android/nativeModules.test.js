@@ -1,27 +1,7 @@
-import { parseSync, traverse } from '@babel/core';
 import glanceCases from '../../fixtures/glanceCases.json';
-import {
-  findCaptures,
-  getKotlinConstant,
-  listFiles,
-  readKotlin,
-  readText,
-} from './androidProject';
-
-/** Returns `{ methodName: argumentCount }` for the calls to `moduleName` in src/device. */
-function getJavaScriptArities(moduleName) {
-  const arities = {};
-  for (const filePath of listFiles('src/device', '.js')) {
-    traverse(parseSync(readText(filePath), { filename: filePath }), {
-      CallExpression({ node }) {
-        if (node.callee.object?.name === moduleName) {
-          arities[node.callee.property.name] = node.arguments.length;
-        }
-      },
-    });
-  }
-  return arities;
-}
+import { getJavaScriptArities } from '../deviceSources';
+import findCaptures from '../findCaptures';
+import { getKotlinConstant, readKotlin, readText } from './androidProject';
 
 /** Returns `{ methodName: parameterCount }` for exported methods, not counting the promise. */
 function getKotlinArities(source) {

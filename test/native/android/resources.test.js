@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { XMLValidator } from 'fast-xml-parser';
+import findCaptures from '../findCaptures';
 import {
   MODULES,
   filterByTag,
-  findCaptures,
   getResourcePath,
   hasFile,
   listFiles,

@@ -1,9 +1,5 @@
-import {
-  MODULES,
-  findCaptures,
-  readResource,
-  readText,
-} from './androidProject';
+import findCaptures from '../findCaptures';
+import { MODULES, readResource, readText } from './androidProject';
 
 const LOCALE_QUALIFIERS = ['de', 'es', 'fr', 'zh-rCN'];
 

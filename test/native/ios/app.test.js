@@ -1,13 +1,8 @@
 import appJson from '../../../app.json';
 import packageJson from '../../../package.json';
 import glanceCases from '../../fixtures/glanceCases.json';
-import {
-  findCaptures,
-  hasFile,
-  readBytes,
-  readJson,
-  readText,
-} from './support/iosFiles';
+import findCaptures from '../findCaptures';
+import { hasFile, readBytes, readJson, readText } from './support/iosFiles';
 import { getTarget } from './support/xcodeProject';
 
 const PNG_OFFSETS = { width: 16, height: 20, colorType: 25 };

@@ -1,4 +1,5 @@
-import { findCaptures, readJson, readText } from './support/iosFiles';
+import findCaptures from '../findCaptures';
+import { readJson, readText } from './support/iosFiles';
 import { getTarget, targets } from './support/xcodeProject';
 
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'zh-Hans'];

@@ -1,26 +1,6 @@
-import { parseSync, traverse } from '@babel/core';
-import { findCaptures, listFiles, readText } from './support/iosFiles';
-
-const deviceSources = listFiles('../src/device').map(readText);
-
-/** Returns `{ methodName: argumentCount }` for the calls in src/device. */
-function findJavaScriptCalls(moduleName) {
-  const calls = {};
-  for (const source of deviceSources) {
-    const ast = parseSync(source, {
-      configFile: false,
-      parserOpts: { plugins: ['jsx'] },
-    });
-    traverse(ast, {
-      CallExpression({ node }) {
-        if (node.callee.object?.name === moduleName) {
-          calls[node.callee.property.name] = node.arguments.length;
-        }
-      },
-    });
-  }
-  return calls;
-}
+import { deviceSources, getJavaScriptArities } from '../deviceSources';
+import findCaptures from '../findCaptures';
+import { readText } from './support/iosFiles';
 
 function findExportedSelectors(objectiveCSource) {
   return findCaptures(objectiveCSource, /RCT_EXTERN_METHOD\((.*?)\)$/gms).map(
@@ -47,7 +27,7 @@ describe.each(['JoulebookExtensions', 'JoulebookSystem'])('%s', moduleName => {
   });
 
   it('exports every method that JavaScript calls, with the same arity', () => {
-    const calls = findJavaScriptCalls(moduleName);
+    const calls = getJavaScriptArities(moduleName);
     const nativeMethods = {
       getConstants: 0,
       ...Object.fromEntries(exportedSelectors.map(parsePromiseSelector)),

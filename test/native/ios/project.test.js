@@ -1,4 +1,5 @@
-import { findCaptures, hasFile, listFiles, readText } from './support/iosFiles';
+import findCaptures from '../findCaptures';
+import { hasFile, listFiles, readText } from './support/iosFiles';
 import {
   filePathsById,
   getTarget,

@@ -22,10 +22,6 @@ function listFiles(directory) {
     });
 }
 
-/** Returns the first capture group of every match of `pattern` in `text`. */
-const findCaptures = (text, pattern) =>
-  [...text.matchAll(pattern)].map(match => match[1]);
-
 function convertPlistDictionary(nodes) {
   const dictionary = {};
   for (let index = 0; index < nodes.length; index += 2) {
@@ -60,7 +56,6 @@ function readPlist(filePath) {
 }
 
 module.exports = {
-  findCaptures,
   hasFile,
   listFiles,
   readBytes,
