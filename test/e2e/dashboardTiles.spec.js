@@ -1,4 +1,9 @@
-const { editLayout, expectTiles, getTile } = require('./support/dashboard');
+const {
+  editLayout,
+  expectTiles,
+  getTile,
+  showAllTiles,
+} = require('./support/dashboard');
 const { expect, test } = require('./support/fixtures');
 
 const LATE_EVENING = Date.parse('2027-01-20T23:50:00+01:00');
@@ -97,4 +102,34 @@ test('the 7-day chart shows the chosen metric', async ({
   await expect(getTile(app, 'Last 7 days')).toContainText(
     '1.8 kWh used driving',
   );
+});
+
+// Chromium has no font scale. Half the width gives the proportions of a scale of 2.
+test('no tile clips its text at double size', async ({
+  app,
+  page,
+  startLogger,
+}) => {
+  await app.launchWithServer(await startLogger());
+  await app.waitForSync();
+  await showAllTiles(app);
+  await expect(getTile(app, 'Software')).toBeVisible();
+
+  await page.setViewportSize({ width: 195, height: 422 });
+
+  const findClippedTexts = () =>
+    page.locator('[data-testid="tile"] [dir="auto"]').evaluateAll(texts =>
+      texts
+        .filter(text => {
+          const tileBox = text
+            .closest('[data-testid="tile"]')
+            .getBoundingClientRect();
+          const textBox = text.getBoundingClientRect();
+          return (
+            textBox.right > tileBox.right || textBox.bottom > tileBox.bottom
+          );
+        })
+        .map(text => text.textContent),
+    );
+  await expect.poll(findClippedTexts).toEqual([]);
 });

@@ -52,6 +52,14 @@ test('the provider draws the known positions with a colour each', () => {
   expect(new Set(strokeColors).size).toBe(2);
 });
 
+test("a provider's card leaves drags to the page", () => {
+  renderMap();
+  expect(screen.UNSAFE_getByType('MapView').props).toMatchObject({
+    scrollEnabled: false,
+    zoomEnabled: false,
+  });
+});
+
 test('the provider follows the dark theme', () => {
   renderMap({ theme: THEMES.dark });
   expect(screen.UNSAFE_getByType('MapView').props.userInterfaceStyle).toBe(
