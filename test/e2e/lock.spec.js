@@ -55,7 +55,7 @@ test('leaving the app hides the screen and its open dialog', async ({
   const dialogTitle = page.getByText('Clear the cache?');
   await expect.poll(() => isPainted(dialogTitle)).toBe(true);
 
-  await page.evaluate(() => window.standIn.leaveApp());
+  await app.leaveApp();
 
   expect(await dialogTitle.count()).toBe(0);
   expect(await isPainted(app.getText('Pebble'))).toBe(false);
