@@ -1,4 +1,3 @@
-import { group } from 'd3-array';
 import pLimit from 'p-limit';
 import {
   createEmptyIndex,
@@ -16,6 +15,7 @@ import {
   getUtcMonth,
   getUtcMonthStart,
   getWindowRange,
+  groupRowsByMonth,
   includesMonth,
   subtractWindow,
 } from './monthWindows';
@@ -128,10 +128,9 @@ export default function createHistoryStore({
     indexChanges,
   ) {
     const index = { ...getIndex(), ...indexChanges };
-    const groupByMonth = rows => group(rows, row => getUtcMonth(row.startAt));
     const rowsByKind = {
-      drives: groupByMonth(drives),
-      charges: groupByMonth(charges.map(applyKnownType)),
+      drives: groupRowsByMonth(drives),
+      charges: groupRowsByMonth(charges.map(applyKnownType)),
     };
     const months = new Set([
       ...rowsByKind.drives.keys(),
@@ -171,9 +170,8 @@ export default function createHistoryStore({
       const rows = entry[kind].rows.map(row =>
         row === cachedRow ? { ...row, ...changes } : row,
       );
-      const entries = new Map([
-        [month, { ...entry, [kind]: buildSection(kind, rows) }],
-      ]);
+      const section = { ...entry[kind], ...buildSection(kind, rows) };
+      const entries = new Map([[month, { ...entry, [kind]: section }]]);
       await writeMonths(entries, indexChanges, getMonthWindow(month));
     } else if (indexChanges) {
       await writeMonths(new Map(), indexChanges);

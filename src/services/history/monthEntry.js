@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { isChargeTypeAmbiguous } from '../../analytics/chargeType';
 import {
   mergeKeyedTotals,
@@ -8,12 +9,33 @@ import {
 import { compareRows } from './rowOrder';
 
 // A month entry is `{ drives, charges }`, each `{ rows, dayTotals }`. Evicting a
-// month sets `drives.rows` to null and keeps its day totals.
+// month sets `drives.rows` to null and keeps its day totals. A section with
+// unreadable rows has `uncountedRowCount`: how many of those its totals lack.
 
 const SUM_BY_DAY = { drives: sumDrivesByDay, charges: sumChargesByDay };
 
 export function buildSection(kind, rows) {
   return { rows, dayTotals: SUM_BY_DAY[kind](rows) };
+}
+
+/**
+ * Evicted drives cannot be checked one by one. Their totals are kept only when the
+ * drives that became unreadable account for every drive that `rows` lacks.
+ */
+function rebuildEvictedSection({ rows, gapRowCount, cachedSection }) {
+  const { dayTotals, uncountedRowCount = 0 } = cachedSection;
+  const missingRowCount =
+    sumTotals(Object.values(dayTotals)).driveCount - rows.length;
+  if (
+    missingRowCount > 0 &&
+    missingRowCount <= gapRowCount - uncountedRowCount
+  ) {
+    return {
+      ...cachedSection,
+      uncountedRowCount: gapRowCount - missingRowCount,
+    };
+  }
+  return { ...buildSection('drives', rows), uncountedRowCount: gapRowCount };
 }
 
 /**
@@ -27,23 +49,24 @@ export async function buildSectionAroundGaps({
   cachedSection,
   filterExistingRows,
 }) {
-  if (gaps.length === 0 || !cachedSection) {
+  if (gaps.length === 0) {
     return buildSection(kind, rows);
   }
-  if (cachedSection.rows === null) {
-    const cachedCount = sumTotals(
-      Object.values(cachedSection.dayTotals),
-    ).driveCount;
-    return cachedCount > rows.length ? cachedSection : buildSection(kind, rows);
+  const gapRowCount = sum(gaps, gap => gap.rowCount);
+  if (cachedSection?.rows === null) {
+    return rebuildEvictedSection({ rows, gapRowCount, cachedSection });
   }
   const fetchedStarts = new Set(rows.map(row => row.startAt));
-  const rowsInGaps = cachedSection.rows.filter(
+  const rowsInGaps = (cachedSection?.rows ?? []).filter(
     ({ startAt }) =>
       !fetchedStarts.has(startAt) &&
       gaps.some(gap => startAt >= gap.from && startAt <= gap.to),
   );
   const retainedRows = await filterExistingRows(kind, rowsInGaps);
-  return buildSection(kind, [...rows, ...retainedRows].sort(compareRows));
+  return {
+    ...buildSection(kind, [...rows, ...retainedRows].sort(compareRows)),
+    uncountedRowCount: Math.max(0, gapRowCount - retainedRows.length),
+  };
 }
 
 export function evictDriveRows(entry) {

@@ -12,6 +12,23 @@ export function getUtcMonth(timestamp) {
 
 export const getUtcMonthStart = month => Date.UTC(1970, month);
 
+/** Groups `rows`, newest first, into a Map by the UTC month in which each starts. */
+export function groupRowsByMonth(rows) {
+  const rowsByMonth = new Map();
+  let monthRows = null;
+  let monthStart = Infinity;
+  for (const row of rows) {
+    if (row.startAt < monthStart) {
+      const month = getUtcMonth(row.startAt);
+      monthStart = getUtcMonthStart(month);
+      monthRows = [];
+      rowsByMonth.set(month, monthRows);
+    }
+    monthRows.push(row);
+  }
+  return rowsByMonth;
+}
+
 /** Returns the time range of `window`; the bound of an open side is undefined. */
 export function getWindowRange({ from, to }) {
   return {

@@ -1,7 +1,11 @@
-import { group } from 'd3-array';
 import { MINUTE_MS } from '../../utils/time';
 import fetchWindow from './fetchWindow';
-import { getUtcMonth, includesMonth, isMonthCovered } from './monthWindows';
+import {
+  getUtcMonth,
+  groupRowsByMonth,
+  includesMonth,
+  isMonthCovered,
+} from './monthWindows';
 import { TARGET_WINDOW_ROW_COUNT, estimateRowsPerMonth } from './windowPlanner';
 
 const RETENTION_MS = MINUTE_MS;
@@ -65,7 +69,7 @@ export default function createRemoteRows({ client, getCar, store }) {
         request.status = 'fulfilled';
         return {
           gaps,
-          rowsByMonth: group(rows, row => getUtcMonth(row.startAt)),
+          rowsByMonth: groupRowsByMonth(rows),
         };
       },
       // Not rethrown here, because nothing may ever await a window that was read ahead.

@@ -131,3 +131,48 @@ test('a deleted drive beside an unreadable one is dropped', async () => {
   await history.sync({ isFullRead: true });
   expect(getLifetime(history).driveCount).toBe(299);
 });
+
+describe('in a month whose drives are evicted', () => {
+  const DRIVE_COUNT = 6000;
+
+  /** Returns two consecutive drives from the middle of an evicted month. */
+  function selectEvictedDrives(logger) {
+    const drives = logger.getDrives(1).slice(300);
+    const index = drives.findIndex(
+      drive => new Date(drive.startAt).getUTCDate() === 15,
+    );
+    return drives.slice(index, index + 2);
+  }
+
+  test('a drive deleted as another becomes unreadable leaves the totals', async () => {
+    const { logger, history } = await createSyncedHistory({
+      driveCount: DRIVE_COUNT,
+    });
+    const [unreadableDrive, deletedDrive] = selectEvictedDrives(logger);
+    logger.updateDrive(1, unreadableDrive.id, UNREADABLE);
+    logger.removeDrive(1, deletedDrive.id);
+    await history.sync({ isFullRead: true });
+    expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
+  });
+
+  test('a drive deleted beside one that was never readable leaves the totals', async () => {
+    const logger = await startTestLogger({ driveCount: DRIVE_COUNT });
+    const [unreadableDrive, deletedDrive] = selectEvictedDrives(logger);
+    logger.updateDrive(1, unreadableDrive.id, UNREADABLE);
+    const history = await openHistory(logger);
+    await history.sync();
+    logger.removeDrive(1, deletedDrive.id);
+    await history.sync({ isFullRead: true });
+    expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
+  });
+
+  test('a drive that became unreadable stays counted over repeated reads', async () => {
+    const { logger, history } = await createSyncedHistory({
+      driveCount: DRIVE_COUNT,
+    });
+    logger.updateDrive(1, selectEvictedDrives(logger)[0].id, UNREADABLE);
+    await history.sync({ isFullRead: true });
+    await history.sync({ isFullRead: true });
+    expect(getLifetime(history).driveCount).toBe(DRIVE_COUNT);
+  });
+});
