@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 import { mergeKeyedTotals, sumTotals } from '../../analytics/totals';
 import { ALL_MONTHS, getUtcMonth, includesMonth } from './monthWindows';
 
@@ -33,6 +33,18 @@ export function listMonths(index, window = ALL_MONTHS) {
     .map(Number)
     .filter(month => includesMonth(window, month))
     .sort((first, second) => second - first);
+}
+
+/** Returns the newest month before `endMonth` that has an entry or is unread, or -1. */
+export function findPreviousMonth(index, endMonth) {
+  const entryMonths = Object.keys(index.months).map(Number);
+  const unreadMonths = index.unreadWindows
+    .filter(window => window.from < endMonth)
+    .map(window => Math.min(window.to, endMonth) - 1);
+  return (
+    max([...entryMonths, ...unreadMonths].filter(month => month < endMonth)) ??
+    -1
+  );
 }
 
 function countUnreadableRows(index, kind, window = ALL_MONTHS) {

@@ -1,6 +1,7 @@
 import { isCancellation } from '../../api/errorKinds';
 import AppError from '../../utils/AppError';
 import { isInRange } from '../../utils/calendar';
+import { findPreviousMonth } from './historyIndex';
 import {
   getCoveringWindow,
   getWindowRange,
@@ -85,7 +86,11 @@ export default function createMonthIterator({
       }
     }
 
-    for (let month = window.to - 1; month >= window.from; month--) {
+    for (
+      let month = findPreviousMonth(store.getIndex(), window.to);
+      month >= window.from;
+      month = findPreviousMonth(store.getIndex(), month)
+    ) {
       if (signal?.aborted) {
         throw new AppError('cancelled');
       }
