@@ -4,10 +4,31 @@ import { rangesOverlap } from '../utils/calendar';
 import { getHistoryQueryKey } from './useHistoryQuery';
 import useSession from './useSession';
 
+const MAX_BACKGROUND_DELAY_MS = 1000;
+
 /** Cancels first: invalidation alone lets a first read finish on outdated rows. */
-async function reloadQueries(queryClient, filters) {
+async function reloadQueries(queryClient, queries) {
+  const filters = { predicate: query => queries.includes(query) };
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
+}
+
+/** Reloads the focused screen's queries at once, and those of covered screens when the thread is idle. */
+function reloadChangedQueries(queryClient, queryKey, changedRange) {
+  const changedQueries = queryClient.getQueryCache().findAll({
+    queryKey,
+    predicate: query =>
+      rangesOverlap(query.meta.getRange(query.state.data), changedRange),
+  });
+  const isCovered = query => query.isActive() && !query.meta.isFocused();
+  const coveredQueries = changedQueries.filter(isCovered);
+  reloadQueries(
+    queryClient,
+    changedQueries.filter(query => !isCovered(query)),
+  );
+  requestIdleCallback(() => reloadQueries(queryClient, coveredQueries), {
+    timeout: MAX_BACKGROUND_DELAY_MS,
+  });
 }
 
 /** Reloads the queries of `car` whose rows have changed. */
@@ -22,11 +43,7 @@ export default function useHistoryInvalidation(car) {
     const unsubscribe = history.viewState.subscribe(({ changedRange }) => {
       if (changedRange !== handledRange) {
         handledRange = changedRange;
-        reloadQueries(queryClient, {
-          queryKey,
-          predicate: query =>
-            rangesOverlap(query.meta.getRange(query.state.data), changedRange),
-        });
+        reloadChangedQueries(queryClient, queryKey, changedRange);
       }
     });
     return () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createRowMatcher } from '../analytics/rowFilter';
@@ -19,6 +20,7 @@ export default function useHistoryPages(kind, filter) {
   const session = useSession();
   const car = useActiveCar();
   const logbook = useLogbook();
+  const { isFocused } = useNavigation();
   const { range, tag } = filter;
   const query = useInfiniteQuery({
     queryKey: [...getHistoryQueryKey(session, car.id), 'pages', kind, filter],
@@ -32,7 +34,7 @@ export default function useHistoryPages(kind, filter) {
       }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    meta: { getRange: data => getLoadedRange(range, data) },
+    meta: { getRange: data => getLoadedRange(range, data), isFocused },
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,

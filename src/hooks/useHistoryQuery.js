@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import useActiveCar from './useActiveCar';
 import useSession from './useSession';
@@ -15,10 +16,11 @@ export const getHistoryQueryKey = (session, carId) => [
 export default function useHistoryQuery({ key, range = {}, read, ...options }) {
   const session = useSession();
   const car = useActiveCar();
+  const { isFocused } = useNavigation();
   return useQuery({
     queryKey: [...getHistoryQueryKey(session, car.id), ...key, range],
     queryFn: ({ signal }) => read(session.getHistory(car), { signal }),
-    meta: { getRange: () => range },
+    meta: { getRange: () => range, isFocused },
     staleTime: Infinity,
     ...options,
   });

@@ -1,12 +1,11 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SPLIT_VIEW_MIN_WIDTH } from '../config/metrics';
 
 /** Opens a row in the side pane when the window is wide, else on `detailRouteName`. */
 export default function useRowSelection(detailRouteName) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isSplitView = useWindowDimensions().width >= SPLIT_VIEW_MIN_WIDTH;
   const [selectedRow, setSelectedRow] = useState(null);
 
@@ -19,12 +18,14 @@ export default function useRowSelection(detailRouteName) {
   );
 
   // When the window narrows, the open detail moves from the pane to its own screen.
-  useEffect(() => {
-    if (selectedRow && !isSplitView && isFocused) {
-      setSelectedRow(null);
-      openRow(selectedRow);
-    }
-  }, [selectedRow, isSplitView, isFocused, openRow]);
+  useFocusEffect(
+    useCallback(() => {
+      if (selectedRow && !isSplitView) {
+        setSelectedRow(null);
+        openRow(selectedRow);
+      }
+    }, [selectedRow, isSplitView, openRow]),
+  );
 
   return { isSplitView, selectedRow, openRow };
 }

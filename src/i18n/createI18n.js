@@ -15,6 +15,8 @@ export default function createI18n(languageTags) {
     lng: language,
     resources: { [language]: { translation: TRANSLATION_LOADERS[language]() } },
     initAsync: false,
+    // Stated, so that i18next does not test each key for natural language.
+    keySeparator: '.',
     // Values are rendered as native text, never as HTML.
     interpolation: { escapeValue: false },
   });

@@ -1,9 +1,9 @@
 import {
   StackActions,
-  useIsFocused,
+  useFocusEffect,
   useNavigation,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import PanelSkeleton from '../components/common/PanelSkeleton';
 import Page from '../components/layout/Page';
 import ScrollBody from '../components/layout/ScrollBody';
@@ -16,15 +16,16 @@ import useActiveCar from '../hooks/useActiveCar';
 export default function ActiveCarGate({ children }) {
   const car = useActiveCar();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [openedCarId] = useState(car?.id);
   const hasCarChanged = !car || car.id !== openedCarId;
 
-  useEffect(() => {
-    if (hasCarChanged && isFocused) {
-      navigation.dispatch(StackActions.popToTop());
-    }
-  }, [hasCarChanged, isFocused, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasCarChanged) {
+        navigation.dispatch(StackActions.popToTop());
+      }
+    }, [hasCarChanged, navigation]),
+  );
 
   if (hasCarChanged) {
     return (

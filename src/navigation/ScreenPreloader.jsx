@@ -3,14 +3,21 @@ import useActiveCar from '../hooks/useActiveCar';
 import useCarStatus from '../hooks/useCarStatus';
 import { CAR_SCREENS } from './screenTables';
 
-const LIKELY_SCREEN_NAMES = ['Drives', 'Statistics', 'Charges'];
+const MODULE_LOADERS = [
+  CAR_SCREENS.Drives,
+  // Inline requires leave a named import unevaluated until its first use.
+  () => require('@shopify/flash-list'),
+  CAR_SCREENS.Statistics,
+  CAR_SCREENS.Charges,
+  CAR_SCREENS.DriveDetail,
+];
 
 function CarScreenPreloader({ carId }) {
   const hasStatus = useCarStatus(carId, Boolean).data;
   useEffect(() => {
-    const names = hasStatus ? LIKELY_SCREEN_NAMES : [];
-    const callbackIds = names.map(name =>
-      requestIdleCallback(CAR_SCREENS[name]),
+    const loaders = hasStatus ? MODULE_LOADERS : [];
+    const callbackIds = loaders.map(loadModule =>
+      requestIdleCallback(loadModule),
     );
     return () => callbackIds.forEach(id => cancelIdleCallback(id));
   }, [hasStatus]);

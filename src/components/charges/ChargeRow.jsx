@@ -6,7 +6,7 @@ import { useLogbookValue } from '../../hooks/useLogbook';
 import { getPlaceName } from '../../i18n/labels';
 import RowPanel from '../history/RowPanel';
 
-function ChargeRow({ row, isSelected, onPress }) {
+function ChargeRow({ row, onPress, ...rowPanelProps }) {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatter();
   const isRunning = row.endAt === null;
@@ -29,8 +29,8 @@ function ChargeRow({ row, isSelected, onPress }) {
       leadingFigure={formatQuantity('energy', row.addedKwh)}
       figures={[levelsText, row.type && t(`common.chargeType.${row.type}`)]}
       trailingFigure={isRunning ? t('history.charges.inProgress') : costText}
-      isSelected={isSelected}
       onPress={() => onPress(row)}
+      {...rowPanelProps}
     />
   );
 }

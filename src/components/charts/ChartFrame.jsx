@@ -49,7 +49,7 @@ export default function ChartFrame({
   const { colors } = useTheme();
   const { yAxis, yAxisWidth, height, plotSize } = layout;
   return (
-    <View onLayout={layout.onLayout}>
+    <View {...layout.layoutProps}>
       <View style={styles.header}>
         <View style={[styles.unit, { minWidth: yAxisWidth }]}>
           {renderLabel(yAxis.unit)}

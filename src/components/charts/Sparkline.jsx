@@ -23,14 +23,14 @@ function buildPlot(points, size) {
 
 /** A trend of `{ x, y }` points with no axes or input. */
 export default function Sparkline({ points, label, height, style }) {
-  const [size, onLayout] = useLayoutSize();
+  const [size, layoutProps] = useLayoutSize();
   const plot = useMemo(() => size && buildPlot(points, size), [points, size]);
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      onLayout={onLayout}
+      {...layoutProps}
       style={[styles.sparkline, { height }, style]}
     >
       {plot && <SeriesLayer points={points} mode="area" plot={plot} />}

@@ -13,7 +13,7 @@ const Y_TICK_SPACING = 44;
 
 /**
  * Builds the y axis for the SI `yDomain` and measures the plot beside it.
- * `plotSize` is null until `onLayout` has been called.
+ * `plotSize` is null until the view that takes `layoutProps` is mounted.
  */
 export default function useChartLayout({
   yDomain: [yMin = 0, yMax = 0],
@@ -22,7 +22,7 @@ export default function useChartLayout({
 }) {
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
-  const [size, onLayout] = useLayoutSize();
+  const [size, layoutProps] = useLayoutSize();
   const width = size?.width;
 
   return useMemo(() => {
@@ -49,7 +49,7 @@ export default function useChartLayout({
       height,
       plotSize,
       estimateLabelWidth,
-      onLayout,
+      layoutProps,
     };
-  }, [yMin, yMax, yKind, height, width, fontScale, formatter, onLayout]);
+  }, [yMin, yMax, yKind, height, width, fontScale, formatter, layoutProps]);
 }

@@ -8,12 +8,18 @@ function GlyphBadge({
   size = 36,
   color = 'primary',
   background = 'tint',
+  style,
 }) {
   const { colors } = useTheme();
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   return (
     <View
-      style={[styles.badge, shape, { backgroundColor: colors[background] }]}
+      style={[
+        styles.badge,
+        shape,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <Glyph name={name} size={Math.round(size * 0.54)} color={color} />
     </View>

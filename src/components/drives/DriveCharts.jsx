@@ -24,18 +24,20 @@ function DriveCharts({ points, cursor }) {
           kind="speed"
           mode="area"
         />
-        <TimeChartPanel
-          {...sharedProps}
-          title={t('details.power')}
-          readout={t('details.drive.powerPeaks', {
-            peak: formatQuantity('power', maxPowerKw),
-            regen: formatQuantity('power', Math.max(0, -minPowerKw)),
-          })}
-          field="powerKw"
-          kind="power"
-          mode="area"
-          color="charging"
-        />
+        <IdleMount>
+          <TimeChartPanel
+            {...sharedProps}
+            title={t('details.power')}
+            readout={t('details.drive.powerPeaks', {
+              peak: formatQuantity('power', maxPowerKw),
+              regen: formatQuantity('power', Math.max(0, -minPowerKw)),
+            })}
+            field="powerKw"
+            kind="power"
+            mode="area"
+            color="charging"
+          />
+        </IdleMount>
       </PanelRow>
       <IdleMount>
         <PanelRow>

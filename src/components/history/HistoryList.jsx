@@ -51,13 +51,12 @@ export default function HistoryList({
       item.dayRows ? (
         <DayHeader kind={kind} dayRows={item.dayRows} />
       ) : (
-        <View style={styles.row}>
-          <RowComponent
-            row={item}
-            isSelected={item.id === selectedId}
-            onPress={onPressRow}
-          />
-        </View>
+        <RowComponent
+          row={item}
+          isSelected={item.id === selectedId}
+          onPress={onPressRow}
+          style={styles.row}
+        />
       ),
     [kind, selectedId, onPressRow],
   );
@@ -89,7 +88,7 @@ export default function HistoryList({
   if (!pages) {
     return (
       <View style={styles.container}>
-        <IdleMount>
+        <IdleMount key="loading">
           {header}
           {footer}
         </IdleMount>
@@ -129,5 +128,5 @@ const styles = StyleSheet.create({
   // Clips the sticky header as the next one pushes it out.
   container: { flex: 1, overflow: 'hidden' },
   header: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 2 },
-  row: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  row: { marginHorizontal: SCREEN_PADDING, marginBottom: 8 },
 });

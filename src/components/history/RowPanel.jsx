@@ -11,6 +11,9 @@ import RowFigures from './RowFigures';
 const MIN_REGULAR_WIDTH = 360;
 const MIN_SINGLE_LINE_WIDTH = 300;
 
+const PADDING = 10;
+const BADGE_SIZE = 36;
+
 /** The layout shared by drive and charge rows: a title line over a line of figures. */
 export default function RowPanel({
   icon,
@@ -21,6 +24,7 @@ export default function RowPanel({
   figures,
   trailingFigure,
   isSelected = false,
+  style,
   children,
   ...panelProps
 }) {
@@ -28,8 +32,51 @@ export default function RowPanel({
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = Math.min(width, LIST_PANE_WIDTH) / fontScale;
   const isCompact = scaledWidth < MIN_REGULAR_WIDTH;
-  const details = (
-    <>
+  const titleLine = (
+    <View style={styles.titleLine}>
+      <Typography
+        variant="subtitle"
+        numberOfLines={isCompact ? 3 : 2}
+        style={styles.title}
+      >
+        {title}
+      </Typography>
+      <Typography variant="caption" color="muted">
+        {timeText}
+      </Typography>
+    </View>
+  );
+
+  return (
+    <Panel
+      style={[
+        isCompact ? styles.compactRow : styles.regularRow,
+        isSelected ? border.primary : border.card,
+        style,
+      ]}
+      {...panelProps}
+    >
+      {isCompact ? (
+        <View style={styles.compactHeader}>
+          <GlyphBadge
+            name={icon}
+            color={iconColor}
+            size={BADGE_SIZE}
+            style={styles.compactBadge}
+          />
+          {titleLine}
+        </View>
+      ) : (
+        <>
+          <GlyphBadge
+            name={icon}
+            color={iconColor}
+            size={BADGE_SIZE}
+            style={styles.regularBadge}
+          />
+          {titleLine}
+        </>
+      )}
       <RowFigures
         leadingFigure={leadingFigure}
         figures={figures}
@@ -37,41 +84,27 @@ export default function RowPanel({
         isGrid={scaledWidth < MIN_SINGLE_LINE_WIDTH}
       />
       {children}
-    </>
-  );
-
-  return (
-    <Panel
-      style={[styles.row, isSelected ? border.primary : border.card]}
-      {...panelProps}
-    >
-      <View style={styles.header}>
-        <GlyphBadge name={icon} color={iconColor} />
-        <View style={styles.content}>
-          <View style={styles.titleLine}>
-            <Typography
-              variant="subtitle"
-              numberOfLines={isCompact ? 3 : 2}
-              style={styles.title}
-            >
-              {title}
-            </Typography>
-            <Typography variant="caption" color="muted">
-              {timeText}
-            </Typography>
-          </View>
-          {!isCompact && details}
-        </View>
-      </View>
-      {isCompact && details}
     </Panel>
   );
 }
 
+// The badge is positioned absolutely, which saves each row two nested views.
 const styles = StyleSheet.create({
-  row: { gap: 8, padding: 10, borderWidth: 2 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  content: { flex: 1, gap: 4 },
+  regularRow: {
+    justifyContent: 'center',
+    gap: 4,
+    padding: PADDING,
+    paddingLeft: BADGE_SIZE + 2 * PADDING,
+    borderWidth: 2,
+  },
+  regularBadge: { position: 'absolute', left: PADDING },
+  compactRow: { gap: 8, padding: PADDING, borderWidth: 2 },
+  compactHeader: {
+    justifyContent: 'center',
+    minHeight: BADGE_SIZE,
+    paddingLeft: BADGE_SIZE + PADDING,
+  },
+  compactBadge: { position: 'absolute', left: 0 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   title: { flex: 1 },
 });

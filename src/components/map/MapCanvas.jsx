@@ -40,7 +40,7 @@ export default function MapCanvas({
   const navigation = useNavigation();
   const { maps } = useRuntime().device;
   const { hasNetwork } = useConnection();
-  const [size, onLayout] = useLayoutSize();
+  const [size, layoutProps] = useLayoutSize();
   const knownRoutes = useMemo(
     () =>
       routes
@@ -81,7 +81,7 @@ export default function MapCanvas({
 
   if (isInteractive) {
     return (
-      <View onLayout={onLayout} style={cardStyle}>
+      <View {...layoutProps} style={cardStyle}>
         {map}
         {children}
       </View>
@@ -91,7 +91,7 @@ export default function MapCanvas({
     <Tappable
       aria-label={t('details.map.open', { title })}
       onPress={() => navigation.navigate('Map', { title, routes, markers })}
-      onLayout={onLayout}
+      {...layoutProps}
       style={cardStyle}
     >
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>

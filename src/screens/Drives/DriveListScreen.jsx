@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TAG_CHOICES } from '../../analytics/tags';
 import GlyphButton from '../../components/common/GlyphButton';
@@ -19,7 +19,12 @@ export default function DriveListScreen({ route }) {
   const selection = useRowSelection('DriveDetail');
   const [filter, setFilter] = useState(route.params?.filter ?? {});
   const driveSelection = useDriveSelection(filter);
-  const { isSelecting } = driveSelection;
+  const { isSelecting, selectedDrives, toggleDrive } = driveSelection;
+  // Every row reads this context, so it changes only with the selection.
+  const rowSelection = useMemo(
+    () => ({ isSelecting, selectedDrives, toggleDrive }),
+    [isSelecting, selectedDrives, toggleDrive],
+  );
   useBackButton(driveSelection.toggleSelecting, isSelecting);
   const oneUnitKm = 1 / formatter.convertQuantity('distance', 1);
   const toggles = [
@@ -47,7 +52,7 @@ export default function DriveListScreen({ route }) {
   );
 
   return (
-    <DriveSelectionContext value={driveSelection}>
+    <DriveSelectionContext value={rowSelection}>
       <HistoryBrowser
         kind="drives"
         icon="road-variant"

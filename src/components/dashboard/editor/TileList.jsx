@@ -12,7 +12,7 @@ const ROW_GAP = 8;
 
 /** Lists `tiles` for editing. Calls `onMove(type, toIndex)` and `onToggle(type)`. */
 export default function TileList({ tiles, onMove, onToggle }) {
-  const [viewportSize, onViewportLayout] = useLayoutSize();
+  const [viewportSize, { onLayout: onViewportLayout }] = useLayoutSize();
   const [heightsByType, setHeightsByType] = useState({});
   // Every row is as tall as the tallest, so that an offset maps to an index.
   const rowHeight = Math.max(MIN_ROW_HEIGHT, ...Object.values(heightsByType));
