@@ -8,7 +8,7 @@ import { compareRows } from './rowOrder';
 import { findGaps } from './unreadableGaps';
 
 // About 1 MB a response.
-const PAGE_SIZES = { drives: 1024, charges: 2048 };
+const PAGE_SIZES = { drives: 1280, charges: 2048 };
 // Without date filters each request costs the whole history, so fewer are sent.
 const UNFILTERED_PAGE_SIZE = 4096;
 // The server filters on a drive's end, while a window owns drives by their start.

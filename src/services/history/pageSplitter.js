@@ -1,6 +1,6 @@
-import { greatest } from 'd3-array';
+import { greatest, range } from 'd3-array';
 
-// Each split costs two requests. Isolating one row in 1,024 takes ten splits.
+// Isolating one row in 1,280 takes eight splits in two and one in five.
 const MAX_SPLIT_COUNT = 200;
 const MAX_CONSECUTIVE_EMPTY_SPLITS = 32;
 
@@ -40,9 +40,19 @@ function selectPageToSplit(pages) {
   );
 }
 
+/** An offset must be a multiple of its page size, so an odd page is split into single rows. */
+async function fetchParts({ offset, size }, fetchPage) {
+  const partSize = size % 2 === 0 ? size / 2 : 1;
+  const parts = [];
+  for (const partOffset of range(offset, offset + size, partSize)) {
+    parts.push(await fetchPage(partOffset, partSize));
+  }
+  return parts;
+}
+
 /**
- * One NULL column fails its whole page. Halves failed pages until the bad rows
- * are isolated or a split limit is reached. Page sizes are powers of two.
+ * One NULL column fails its whole page. Splits failed pages until the bad rows
+ * are isolated or a split limit is reached.
  */
 export default async function splitFailedPages(initialPages, fetchPage) {
   let pages = initialPages;
@@ -53,17 +63,13 @@ export default async function splitFailedPages(initialPages, fetchPage) {
     if (!page || emptySplitCount === MAX_CONSECUTIVE_EMPTY_SPLITS) {
       break;
     }
-    const size = page.size / 2;
-    const halves = [
-      await fetchPage(page.offset, size),
-      await fetchPage(page.offset + size, size),
-    ];
-    emptySplitCount = halves.some(half => half.rows?.length > 0)
+    const parts = await fetchParts(page, fetchPage);
+    emptySplitCount = parts.some(part => part.rows?.length > 0)
       ? 0
       : emptySplitCount + 1;
     pages = dropPagesPastEnd([
       ...pages.slice(0, page.index),
-      ...halves,
+      ...parts,
       ...pages.slice(page.index + 1),
     ]);
   }
