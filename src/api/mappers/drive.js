@@ -1,4 +1,5 @@
 import { calculateEfficiency } from '../../analytics/efficiency';
+import memoize from '../../utils/memoize';
 import { MINUTE_MS } from '../../utils/time';
 import {
   createUnitReaders,
@@ -64,10 +65,10 @@ function mapDrive(drive, car, { readKm, readCelsius }) {
   };
 }
 
-function mapDrivePoint(point, readKm) {
+function mapDrivePoint(point, readKm, readPointTimestamp) {
   const { lat, lon } = readPosition(point);
   return {
-    t: requireField(readTimestamp(point?.date), 'date'),
+    t: requireField(readPointTimestamp(point?.date), 'date'),
     lat,
     lon,
     speedKmh: readKm(point.speed),
@@ -89,10 +90,12 @@ export function mapDrives(data, car) {
 
 export function mapDriveDetail(data, car) {
   const unitReaders = createUnitReaders(data.units);
+  // Up to four points share each second.
+  const readPointTimestamp = memoize(readTimestamp);
   return {
     row: mapDrive(data.drive, car, unitReaders),
     points: requireList(data.drive.drive_details, 'drive_details').map(point =>
-      mapDrivePoint(point, unitReaders.readKm),
+      mapDrivePoint(point, unitReaders.readKm, readPointTimestamp),
     ),
   };
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import IdleMount from '../../components/common/IdleMount';
 import EmptyMessage from '../../components/common/EmptyMessage';
@@ -15,10 +16,12 @@ export default function StatisticsScreen() {
   const summary = useHistorySummary();
   const { isComplete, isSyncing } = useSyncStatus();
   const hasRows = summary?.months.length > 0;
+  // The first figures are rendered in slices, because a sync is using the thread.
+  const areFiguresReady = useDeferredValue(hasRows);
   const isReadingHistory = isSyncing && !isComplete;
 
   function renderEmptyState() {
-    if (isComplete) {
+    if (isComplete && !hasRows) {
       return (
         <EmptyMessage
           icon="chart-bar"
@@ -28,12 +31,14 @@ export default function StatisticsScreen() {
       );
     }
     // SyncNotice explains a first sync that failed or could not start.
-    return !summary || isSyncing ? <PanelSkeleton count={2} /> : null;
+    return !summary || hasRows || isSyncing ? (
+      <PanelSkeleton count={2} />
+    ) : null;
   }
 
   return (
     <StatisticsPage title={t('statistics.title')} isFullRead>
-      {hasRows ? (
+      {hasRows && areFiguresReady ? (
         <LifetimeFigures lifetime={summary.lifetime} />
       ) : (
         renderEmptyState()
