@@ -1,24 +1,31 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { sumCharges, sumDrives } from '../../analytics/totals';
+import {
+  getKnownCost,
+  getKnownDriveEnergy,
+  sumCharges,
+  sumDrives,
+} from '../../analytics/totals';
 import { SCREEN_PADDING } from '../../config/metrics';
 import useFormatter from '../../hooks/useFormatter';
 import Typography from '../common/Typography';
 
 const TOTALS_FORMATTERS = {
   drives(rows, formatQuantity) {
-    const { distanceKm, driveKwh, driveKwhDistanceKm } = sumDrives(rows);
+    const totals = sumDrives(rows);
+    const energyKwh = getKnownDriveEnergy(totals);
     return [
-      formatQuantity('distance', distanceKm),
-      driveKwhDistanceKm > 0 && formatQuantity('energy', driveKwh),
+      formatQuantity('distance', totals.distanceKm),
+      energyKwh !== null && formatQuantity('energy', energyKwh),
     ];
   },
   charges(rows, formatQuantity) {
-    const { addedKwh, cost, chargeCount, unpricedCount } = sumCharges(rows);
+    const totals = sumCharges(rows);
+    const cost = getKnownCost(totals);
     return [
-      formatQuantity('energy', addedKwh),
-      unpricedCount < chargeCount && formatQuantity('money', cost),
+      formatQuantity('energy', totals.addedKwh),
+      cost !== null && formatQuantity('money', cost),
     ];
   },
 };

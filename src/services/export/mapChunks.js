@@ -1,8 +1,7 @@
 import AppError from '../../utils/AppError';
+import yieldToEventLoop from '../../utils/yieldToEventLoop';
 
 const CHUNK_SIZE = 500;
-
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
 /** Resolves with `mapChunk(chunk)` for each chunk of `items`, letting the UI run between chunks. */
 export default async function mapChunks(

@@ -1,6 +1,7 @@
 import AppError from '../../utils/AppError';
 import { isInRange } from '../../utils/calendar';
 import { DAY_MS } from '../../utils/time';
+import yieldToEventLoop from '../../utils/yieldToEventLoop';
 import fetchWindow from './fetchWindow';
 import {
   buildCheckpoint,
@@ -75,6 +76,8 @@ async function syncWindow(context, window) {
 
   async function savePart({ part, drives }) {
     const charges = await chargesPromise;
+    // Parsing a response and saving it would otherwise be one long task.
+    await yieldToEventLoop();
     const range = getWindowRange(part);
     await store.replaceWindow(part, {
       drives: drives.rows,
