@@ -43,6 +43,28 @@ test("a tag and note appear on the drive's row after a relaunch", async ({
   await expect(app.getButton(/Business Client visit/)).toBeVisible();
 });
 
+test.describe('a link that arrives while a note is typed', () => {
+  test.beforeEach(async ({ app }) => {
+    await openNewestCommute(app);
+    await app.pressButton('Add note');
+    await app.getField('Note').fill('Client visit');
+    await app.openUrl(await app.readWidgetLink());
+  });
+
+  test('keeps the note when declined', async ({ app }) => {
+    await app
+      .getByRole('dialog', 'Discard your changes?')
+      .getByRole('button', { name: 'Cancel' })
+      .click();
+    await expect(app.getField('Note')).toHaveValue('Client visit');
+  });
+
+  test('opens the dashboard when confirmed', async ({ app }) => {
+    await app.pressButton('Discard');
+    await expect(app.getButton('Switch server')).toBeVisible();
+  });
+});
+
 test('Select all tags only the drives of the current filter', async ({
   app,
 }) => {

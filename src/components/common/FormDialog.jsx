@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DiscardDialog from './DiscardDialog';
+import DiscardGuard from './DiscardGuard';
 import PromptDialog from './PromptDialog';
 
 /** A PromptDialog over the react-hook-form `form` that asks before discarding typed text. */
@@ -12,22 +13,24 @@ export default function FormDialog({
 }) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (isConfirmingDiscard) {
-    return (
-      <DiscardDialog
-        onConfirm={onClose}
-        onDismiss={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
+  const { isDirty } = form.formState;
   return (
-    <PromptDialog
-      confirmLabel={t('common.save')}
-      onConfirm={form.handleSubmit(onSubmit)}
-      onDismiss={
-        form.formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose
-      }
-      {...dialogProps}
-    />
+    <>
+      {isConfirmingDiscard ? (
+        <DiscardDialog
+          onConfirm={onClose}
+          onDismiss={() => setIsConfirmingDiscard(false)}
+        />
+      ) : (
+        <PromptDialog
+          confirmLabel={t('common.save')}
+          onConfirm={form.handleSubmit(onSubmit)}
+          onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+          {...dialogProps}
+        />
+      )}
+      {/* A link closes the screen below the dialog. */}
+      <DiscardGuard hasUnsavedChanges={isDirty} />
+    </>
   );
 }
