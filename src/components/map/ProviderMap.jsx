@@ -1,3 +1,4 @@
+import gcoord from 'gcoord';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -10,10 +11,19 @@ import MapPin from './MapPin';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MAX_REGION_DELTA = 90;
 
-const convertToCoordinate = ({ lat, lon }) => ({
+const convertToWgs84Coordinate = ({ lat, lon }) => ({
   latitude: lat,
   longitude: lon,
 });
+
+function convertToGcj02Coordinate({ lat, lon }) {
+  const [longitude, latitude] = gcoord.transform(
+    [lon, lat],
+    gcoord.WGS84,
+    gcoord.GCJ02,
+  );
+  return { latitude, longitude };
+}
 
 /** Draws routes and markers on the platform's map. */
 export default function ProviderMap({
@@ -25,9 +35,16 @@ export default function ProviderMap({
   label,
   isInteractive,
 }) {
-  const { MapView, Marker, Polyline } = useRuntime().device.maps;
+  const { MapView, Marker, Polyline, usesGcj02 } = useRuntime().device.maps;
   const { colors, dark } = useTheme();
-  const fittedRegion = fitRegion(bounds);
+  const convertToCoordinate = usesGcj02()
+    ? convertToGcj02Coordinate
+    : convertToWgs84Coordinate;
+  const { latitude, longitude, ...regionDeltas } = fitRegion(bounds);
+  const fittedRegion = {
+    ...convertToCoordinate({ lat: latitude, lon: longitude }),
+    ...regionDeltas,
+  };
   const mapRef = useRef(null);
   const visibleRegionRef = useRef(fittedRegion);
   const colorScheme = dark ? 'dark' : 'light';

@@ -7,6 +7,7 @@ import { THEMES } from '../../../src/config/theme';
 import { FormatterContext } from '../../../src/hooks/useFormatter';
 import { RuntimeContext } from '../../../src/hooks/useRuntime';
 import createObservable from '../../../src/utils/createObservable';
+import matchApproximately from '../../support/matchApproximately';
 import { buildFormatter, i18n } from '../buildFormatter';
 
 // Host component names stand in for react-native-maps.
@@ -17,10 +18,17 @@ const ROUTE = [
   { t: 2000, lat: 48.1, lon: 11.2, speedKmh: 90 },
 ];
 
-function renderMap({ hasNetwork = true, theme = THEMES.light, cursor } = {}) {
+function renderMap({
+  hasNetwork = true,
+  theme = THEMES.light,
+  cursor,
+  route = ROUTE,
+  markers,
+  usesGcj02 = false,
+} = {}) {
   const session = { connection: createObservable({ hasNetwork, error: null }) };
   const runtime = {
-    device: { maps: MAPS },
+    device: { maps: { ...MAPS, usesGcj02: () => usesGcj02 } },
     sessions: { state: createObservable({ session }) },
   };
   render(
@@ -29,7 +37,12 @@ function renderMap({ hasNetwork = true, theme = THEMES.light, cursor } = {}) {
         <I18nextProvider i18n={i18n}>
           <FormatterContext value={buildFormatter()}>
             <ThemeProvider theme={theme}>
-              <MapCanvas title="Trip" routes={[ROUTE]} cursor={cursor} />
+              <MapCanvas
+                title="Trip"
+                routes={[route]}
+                markers={markers}
+                cursor={cursor}
+              />
             </ThemeProvider>
           </FormatterContext>
         </I18nextProvider>
@@ -85,4 +98,29 @@ test('without a network the app draws the route itself', () => {
   expect(
     screen.getByTestId('map-route', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+describe('a position in Beijing', () => {
+  const position = { t: 0, lat: 39.915, lon: 116.404, speedKmh: 0 };
+
+  test.each([
+    [true, { latitude: 39.9164, longitude: 116.41024 }],
+    [false, { latitude: 39.915, longitude: 116.404 }],
+  ])('with usesGcj02=%s is drawn at %j', (usesGcj02, coordinate) => {
+    renderMap({ route: [position], markers: [position], usesGcj02 });
+
+    const getProps = type => screen.UNSAFE_getByType(type).props;
+    const expected = matchApproximately(coordinate);
+    expect(getProps('Polyline').coordinates).toEqual([expected]);
+    expect(getProps('Marker').coordinate).toEqual(expected);
+    expect(getProps('MapView').region).toMatchObject(expected);
+  });
+});
+
+test('a position in Europe is not shifted on a phone in China', () => {
+  renderMap({ usesGcj02: true });
+  expect(screen.UNSAFE_getByType('Polyline').props.coordinates[0]).toEqual({
+    latitude: 48,
+    longitude: 11,
+  });
 });
