@@ -11,6 +11,8 @@ export default function OfflineBadge() {
       icon="cloud-off-outline"
       color="warning"
       label={t('common.offline')}
+      // It sits in headers and top bars, which do not scroll.
+      maxFontSizeMultiplier={1.4}
     />
   ) : null;
 }

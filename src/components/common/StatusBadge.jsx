@@ -8,6 +8,7 @@ export default function StatusBadge({
   label,
   icon,
   color = 'primary',
+  maxFontSizeMultiplier = 2,
   ...viewProps
 }) {
   const { colors } = useTheme();
@@ -17,7 +18,12 @@ export default function StatusBadge({
       {...viewProps}
     >
       {icon && <Glyph name={icon} size={15} color={color} />}
-      <Typography variant="label" color={color} style={styles.label}>
+      <Typography
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </View>

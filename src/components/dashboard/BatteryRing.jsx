@@ -4,8 +4,8 @@ import Svg, { Circle } from 'react-native-svg';
 import useFormatter from '../../hooks/useFormatter';
 import Typography from '../common/Typography';
 
-const SIZE = 116;
-const STROKE_WIDTH = 12;
+const SIZE = 108;
+const STROKE_WIDTH = 11;
 const CENTER = SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  level: { fontSize: 28 },
+  level: { fontSize: 26 },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useTheme } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
@@ -11,6 +11,9 @@ import { chooseCar } from '../../store/slices/serversSlice';
 import Glyph from '../common/Glyph';
 
 const ITEM_HEIGHT = 48;
+const MAX_LIST_WIDTH = 400;
+const LIST_MARGIN = 20;
+const LIST_BORDER_WIDTH = 1;
 
 const ArrowDown = () => (
   <Glyph name="chevron-down" size={24} color="onHeader" />
@@ -20,13 +23,19 @@ const Tick = () => <Glyph name="check" />;
 
 export default function CarPicker({ cars, activeCar }) {
   const { t } = useTranslation();
-  const { colors, fonts, cardShadow } = useTheme();
+  const { colors, fonts, cardShadow, dark } = useTheme();
+  const listWidth = Math.min(
+    useWindowDimensions().width - 2 * LIST_MARGIN,
+    MAX_LIST_WIDTH,
+  );
   const dispatch = useDispatch();
   const serverId = useSession().server.id;
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <DropDownPicker
+      // The list items are memoized without their styles, so a theme change remounts them.
+      key={dark ? 'dark' : 'light'}
       open={isOpen}
       setOpen={setIsOpen}
       items={cars.map(car => ({ value: car.id, label: getCarName(t, car) }))}
@@ -36,9 +45,10 @@ export default function CarPicker({ cars, activeCar }) {
       }
       listMode="SCROLLVIEW"
       // Android cannot scroll a list that lies outside its parent's bounds.
-      maxHeight={cars.length * ITEM_HEIGHT}
+      maxHeight={cars.length * ITEM_HEIGHT + 2 * LIST_BORDER_WIDTH}
       dropDownDirection="BOTTOM"
       closeOnBackPressed
+      disableBorderRadius={false}
       // TouchableOpacity does not forward `role`.
       props={{
         accessibilityRole: 'button',
@@ -48,7 +58,7 @@ export default function CarPicker({ cars, activeCar }) {
       }}
       itemProps={{ accessibilityRole: 'button' }}
       labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.4 }}
-      itemLabelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
+      itemLabelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.6 }}
       ArrowDownIconComponent={ArrowDown}
       ArrowUpIconComponent={ArrowUp}
       TickIconComponent={Tick}
@@ -61,7 +71,12 @@ export default function CarPicker({ cars, activeCar }) {
       listItemContainerStyle={styles.item}
       dropDownContainerStyle={[
         styles.list,
-        { backgroundColor: colors.card, boxShadow: cardShadow },
+        {
+          width: listWidth,
+          backgroundColor: colors.card,
+          borderColor: colors.muted,
+          boxShadow: cardShadow,
+        },
       ]}
     />
   );
@@ -77,11 +92,5 @@ const styles = StyleSheet.create({
   text: { fontSize: 16 },
   label: { flex: -1, fontSize: 26, fontWeight: '700' },
   item: { height: ITEM_HEIGHT, paddingHorizontal: 16 },
-  list: {
-    width: 280,
-    borderWidth: 0,
-    borderRadius: 12,
-    borderTopLeftRadius: 12,
-    borderTopRightRadius: 12,
-  },
+  list: { borderWidth: LIST_BORDER_WIDTH, borderRadius: 12 },
 });

@@ -17,6 +17,9 @@ import CarPicker from './CarPicker';
 import ShortcutRow from './ShortcutRow';
 import StatusAge from './StatusAge';
 
+// The header does not scroll, so its text must leave room for the tiles.
+const MAX_FONT_SCALE = 1.4;
+
 export default function DashboardHeader({
   cars,
   car,
@@ -42,7 +45,7 @@ export default function DashboardHeader({
                   role="heading"
                   variant="headline"
                   color="onHeader"
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
                   {t('common.appName')}
                 </Typography>
@@ -84,6 +87,7 @@ export default function DashboardHeader({
                 variant="label"
                 color="onHeader"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.shrink}
               >
                 {server.name}
@@ -98,7 +102,7 @@ export default function DashboardHeader({
               <Typography
                 variant="caption"
                 color="onHeaderMuted"
-                style={styles.age}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 <StatusAge carId={car.id} />
               </Typography>
@@ -137,8 +141,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
+    gap: 8,
     marginTop: -8,
+    paddingVertical: 12,
   },
   serverButton: {
     flexDirection: 'row',
@@ -146,7 +151,8 @@ const styles = StyleSheet.create({
     gap: 4,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
+    // The touch target overlaps the gaps, which keeps a wrapped row close.
+    marginVertical: -12,
   },
-  age: { paddingVertical: 8 },
   wideShortcuts: { width: 360 },
 });

@@ -19,5 +19,11 @@ export default function ReadingRow({ readings }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 8 },
-  reading: { flexGrow: 1, maxWidth: '100%', gap: 2, paddingVertical: 2 },
+  reading: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: 2,
+    paddingTop: 2,
+    paddingBottom: 6,
+  },
 });

@@ -64,7 +64,12 @@ export default function DashboardEditorScreen({ navigation }) {
 
   return (
     <Page title={t('dashboard.editor.title')} actions={<OfflineBadge />}>
-      <Typography variant="caption" color="muted" style={styles.hint}>
+      <Typography
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={1.4}
+        style={styles.hint}
+      >
         {t('dashboard.editor.hint', { car: getCarName(t, car) })}
       </Typography>
       <TileList tiles={tiles} onMove={moveTile} onToggle={toggleTile} />

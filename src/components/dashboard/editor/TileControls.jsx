@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../../config/metrics';
 import GlyphBadge from '../../common/GlyphBadge';
 import GlyphButton from '../../common/GlyphButton';
 import Typography from '../../common/Typography';
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    minHeight: MIN_TOUCH_SIZE,
   },
   title: { flex: 1 },
   buttons: { flexDirection: 'row' },

@@ -10,6 +10,8 @@ import BatteryRing from '../BatteryRing';
 const CRITICAL_LEVEL = 10;
 const LOW_LEVEL = 20;
 const MIN_DETAILS_WIDTH = 116;
+// Below this window width, the state badge needs part of the gap to fit on one line.
+const MIN_REGULAR_WIDTH = 360;
 
 const STATE_ICONS = {
   online: 'parking',
@@ -34,7 +36,7 @@ function getRingColor({ state, batteryLevel }) {
 export default function BatteryTile({ status }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isCharging = status.state === 'charging';
   const stateLabel =
     isCharging && status.chargeLimit
@@ -44,7 +46,7 @@ export default function BatteryTile({ status }) {
       : t(`dashboard.state.${status.state}`);
 
   return (
-    <Panel style={styles.tile}>
+    <Panel style={[styles.tile, width < MIN_REGULAR_WIDTH && styles.compact]}>
       <BatteryRing level={status.batteryLevel} color={getRingColor(status)} />
       <View
         style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: 20,
   },
+  compact: { gap: 12, paddingHorizontal: 12 },
   details: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 4 },
 });

@@ -19,7 +19,7 @@ export default function ClimateTile({ icon, title, status }) {
   return (
     <MetricPanel
       icon={climateOn ? 'fan' : icon}
-      iconColor={climateOn ? 'charging' : 'primary'}
+
       label={title}
       caption={caption || t('dashboard.notReported')}
     >

@@ -25,7 +25,12 @@ export default function MapTile({ icon, title, status }) {
     >
       <View style={[styles.badge, { backgroundColor: colors.card }]}>
         <Glyph name={icon} size={15} color="text" />
-        <Typography variant="label" numberOfLines={1} style={styles.name}>
+        <Typography
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
           {locationName}
         </Typography>
       </View>

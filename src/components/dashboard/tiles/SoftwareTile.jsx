@@ -28,7 +28,7 @@ export default function SoftwareTile({ icon, title, status }) {
   return (
     <MetricPanel
       icon={icon}
-      iconColor={status.isUpdateAvailable ? 'charging' : 'primary'}
+      iconColor={status.isUpdateAvailable ? 'warning' : 'primary'}
       label={title}
       caption={describeUpdate(t, status)}
       onPress={() => navigation.navigate('SoftwareHistory')}
