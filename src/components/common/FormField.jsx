@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE } from '../../config/metrics';
 import Typography from './Typography';
+
+// Above this font scale, Paper clips the top of its floating label.
+const MAX_FLOATING_LABEL_SCALE = 1.15;
 
 /** A text input bound to react-hook-form. Schema messages are translation keys. */
 export default function FormField({
@@ -20,6 +23,8 @@ export default function FormField({
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isRevealed, setIsRevealed] = useState(false);
+  const hasFloatingLabel =
+    useWindowDimensions().fontScale <= MAX_FLOATING_LABEL_SCALE;
   const { error } = fieldState;
   const helperText = error ? t(error.message) : hint;
   useAnnouncement(error && `${label}. ${helperText}`);
@@ -37,15 +42,26 @@ export default function FormField({
 
   return (
     <View>
+      {!hasFloatingLabel && (
+        <Typography
+          aria-hidden
+          variant="label"
+          color={error ? 'error' : 'text'}
+          style={styles.label}
+        >
+          {label}
+        </Typography>
+      )}
       <TextInput
         ref={field.ref}
         mode="outlined"
-        label={label}
+        label={hasFloatingLabel ? label : undefined}
         aria-label={label}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         error={Boolean(error)}
+        maxFontSizeMultiplier={2}
         autoCapitalize="none"
         autoCorrect={false}
         secureTextEntry={isSecret && !isRevealed}
@@ -71,5 +87,6 @@ export default function FormField({
 const styles = StyleSheet.create({
   revealButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   outline: { borderRadius: 12 },
+  label: { paddingHorizontal: 4, paddingBottom: 4 },
   helper: { paddingHorizontal: 4, paddingTop: 4 },
 });
