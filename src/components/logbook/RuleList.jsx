@@ -4,6 +4,7 @@ import { findRule, listRoutes } from '../../analytics/tags';
 import useHistoryRows from '../../hooks/useHistoryRows';
 import useLogbook from '../../hooks/useLogbook';
 import { getRouteName } from '../../i18n/labels';
+import Notice from '../common/Notice';
 import ListPanel from '../statistics/ListPanel';
 import MethodNote from '../statistics/MethodNote';
 import QueryFallback from '../statistics/QueryFallback';
@@ -42,6 +43,12 @@ export default function RuleList() {
           )
         }
       />
+      {drives && routes.length + rules.length === 0 && (
+        <Notice
+          title={t('logbook.rules.empty')}
+          message={t('logbook.rules.emptyAdvice')}
+        />
+      )}
       {!drives && <QueryFallback query={rowsQuery} count={1} />}
       <MethodNote text={t('logbook.rules.method')} />
       {editedRoute && (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { NO_TAG, TAG_CHOICES } from '../../analytics/tags';
+import { TAG_CHOICES } from '../../analytics/tags';
 import { SCREEN_PADDING } from '../../config/metrics';
 import useLogbookDispatch from '../../hooks/useLogbookDispatch';
 import { tagDrives } from '../../store/slices/logbookSlice';
@@ -53,7 +53,7 @@ export default function SelectionBar({ selection }) {
           <Pill
             key={tag}
             label={t(`logbook.tags.names.${tag}`)}
-            isSelected={tag !== NO_TAG}
+
             disabled={selectedDrives.size === 0 || fullRead.isPending}
             onPress={() => applyTag(tag)}
           />

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
   tab: {
     flexGrow: 1,
-    minWidth: '20%',
+    minWidth: '23%',
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 8,

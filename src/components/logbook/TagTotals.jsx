@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { sum } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { sumDrivesByTag } from '../../analytics/tags';
 import useFormatter from '../../hooks/useFormatter';
 import useHistoryRows from '../../hooks/useHistoryRows';
@@ -44,7 +45,7 @@ export default function TagTotals() {
 
   return (
     <>
-      <Panel>
+      <Panel style={styles.period}>
         <Stepper
           previous={{
             label: t(`logbook.tags.periods.${period}.previous`),
@@ -85,3 +86,7 @@ export default function TagTotals() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { paddingBottom: 24 },
+});

@@ -44,19 +44,21 @@ export default function TripToolbar({ trip, name }) {
       <Typography color="muted" style={styles.dates}>
         {formatDateRange(range)}
       </Typography>
-      <Pill
-        icon="pencil-outline"
-        label={t('logbook.trips.rename')}
-        disabled={!isCustom && drives.length === 0}
-        onPress={() => setOpenDialog('rename')}
-      />
-      {isCustom && (
+      <View style={styles.actions}>
         <Pill
-          icon="delete-outline"
-          label={t('logbook.trips.delete')}
-          onPress={() => setOpenDialog('delete')}
+          icon="pencil-outline"
+          label={t('logbook.trips.rename')}
+          disabled={!isCustom && drives.length === 0}
+          onPress={() => setOpenDialog('rename')}
         />
-      )}
+        {isCustom && (
+          <Pill
+            icon="delete-outline"
+            label={t('logbook.trips.delete')}
+            onPress={() => setOpenDialog('delete')}
+          />
+        )}
+      </View>
       {openDialog === 'rename' && (
         <TripNameDialog
           trip={trip}
@@ -86,6 +88,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
     marginVertical: -4,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: 8,
   },
   dates: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { calculateHealthPercent } from '../../analytics/batteryHealth';
 import useBatteryHealth from '../../hooks/useBatteryHealth';
 import useFormatter from '../../hooks/useFormatter';
@@ -69,6 +70,7 @@ export default function BatteryHealthSummary() {
           date: formatDate('date', fetchedAt),
         })}
         facts={facts}
+        style={styles.headline}
       >
         <Figure
           kind="precisePercent"
@@ -87,3 +89,7 @@ export default function BatteryHealthSummary() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { flexGrow: 1 },
+});

@@ -3,11 +3,11 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CARD_GAP } from '../../config/metrics';
 
 /** Gives each child an equal column, wrapping where one would be under `minWidth` at the current type size. */
-export default function Columns({ minWidth = 360, children }) {
+export default function Columns({ minWidth = 360, style, children }) {
   const { fontScale } = useWindowDimensions();
   const flexBasis = minWidth * fontScale;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {Children.map(
         children,
         child =>

@@ -11,6 +11,7 @@ export default function InsightHeadline({
   label,
   caption,
   facts,
+  style,
   children,
 }) {
   const { colors } = useTheme();
@@ -20,10 +21,12 @@ export default function InsightHeadline({
       aria-label={label}
       icon={icon}
       label={label}
-      style={styles.panel}
+      style={[styles.panel, style]}
     >
       {children}
-      <Typography color="muted">{caption}</Typography>
+      <Typography color="muted" style={styles.caption}>
+        {caption}
+      </Typography>
       <View style={[styles.facts, { borderTopColor: colors.tint }]}>
         <Columns minWidth={120}>
           {facts.map(fact => (
@@ -42,5 +45,6 @@ export default function InsightHeadline({
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0 },
-  facts: { marginTop: 12, paddingTop: 12, borderTopWidth: 1 },
+  caption: { marginBottom: 12 },
+  facts: { marginTop: 'auto', paddingTop: 12, borderTopWidth: 1 },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getMetricValue } from '../../analytics/monthlyTotals';
 import Figure from '../common/Figure';
 import MetricPanel from '../common/MetricPanel';
@@ -43,12 +44,16 @@ export default function LifetimeFigures({ lifetime }) {
   // Nested pairs wrap into four, two or one column, never three and one.
   return (
     <Columns>
-      <Columns minWidth={MIN_PANEL_WIDTH}>
+      <Columns minWidth={MIN_PANEL_WIDTH} style={styles.pair}>
         {['distance', 'efficiency'].map(renderMetric)}
       </Columns>
-      <Columns minWidth={MIN_PANEL_WIDTH}>
+      <Columns minWidth={MIN_PANEL_WIDTH} style={styles.pair}>
         {['energy', 'cost'].map(renderMetric)}
       </Columns>
     </Columns>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexGrow: 1, alignContent: 'stretch' },
+});

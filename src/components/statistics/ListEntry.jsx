@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Glyph from '../common/Glyph';
 import ProgressMeter from '../common/ProgressMeter';
 import Tappable from '../common/Tappable';
 import Typography from '../common/Typography';
+
+// Below this window width, at a font scale of 1, each value goes under its text.
+const MIN_INLINE_WIDTH = 260;
 
 /** One row of a ListPanel. `barFraction`, from 0 to 1, adds a horizontal bar. */
 export default function ListEntry({
@@ -13,24 +16,30 @@ export default function ListEntry({
   barFraction,
   onPress,
 }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const lineStyle = isInline && styles.line;
+  const textStyle = isInline && styles.leadingText;
   const content = (
     <View style={styles.content}>
-      <View style={styles.line}>
-        <Typography style={styles.leadingText}>{title}</Typography>
-        <Typography variant="subtitle">{value}</Typography>
+      <View style={lineStyle}>
+        <Typography style={textStyle}>{title}</Typography>
+        {value ? <Typography variant="subtitle">{value}</Typography> : null}
       </View>
       {barFraction !== undefined && (
         <View aria-hidden style={styles.bar}>
           <ProgressMeter fraction={barFraction} />
         </View>
       )}
-      <View style={styles.line}>
-        <Typography variant="caption" color="muted" style={styles.leadingText}>
+      <View style={lineStyle}>
+        <Typography variant="caption" color="muted" style={textStyle}>
           {caption}
         </Typography>
-        <Typography variant="caption" color="muted">
-          {valueCaption}
-        </Typography>
+        {valueCaption ? (
+          <Typography variant="caption" color="muted">
+            {valueCaption}
+          </Typography>
+        ) : null}
       </View>
     </View>
   );

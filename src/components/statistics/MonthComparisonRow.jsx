@@ -43,7 +43,8 @@ export default function MonthComparisonRow({ metric, comparison, hasHeader }) {
         )}
         <Typography>{texts.change}</Typography>
         <Typography variant="caption" color="muted" style={styles.value}>
-          {texts.value}
+          {/* A blank line keeps the row's height without repeating the dash. */}
+          {value === null ? ' ' : texts.value}
         </Typography>
       </View>
     );

@@ -6,6 +6,7 @@ import {
   MIN_RANGE_CHARGE_COUNT,
   buildFullRangeHistory,
 } from '../../analytics/batteryHealth';
+import Panel from '../../components/common/Panel';
 import BatteryHealthSummary from '../../components/statistics/BatteryHealthSummary';
 import Columns from '../../components/statistics/Columns';
 import FullRangeChart from '../../components/statistics/FullRangeChart';
@@ -38,7 +39,9 @@ export default function BatteryHealthScreen() {
     return rangeHistory ? (
       <FullRangeChart points={rangeHistory.points} />
     ) : (
-      <InsufficientData name="battery" values={thresholds} />
+      <Panel>
+        <InsufficientData name="battery" values={thresholds} />
+      </Panel>
     );
   }
 
