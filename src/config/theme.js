@@ -7,6 +7,7 @@ const SHARED_COLORS = {
   onHeaderMuted: '#CBD6FA',
   brandAccent: '#9BE84A',
   backdrop: 'rgba(4, 8, 24, 0.6)',
+  surfaceDisabled: 'rgba(156, 168, 208, 0.12)',
   transparent: 'transparent',
 };
 
@@ -50,7 +51,6 @@ function buildTheme(baseTheme, palette, cardShadow) {
       onSurface: text,
       onBackground: text,
       surfaceVariant: tint,
-      surfaceDisabled: background,
       onSurfaceVariant: muted,
       primaryContainer: tint,
       onPrimaryContainer: text,

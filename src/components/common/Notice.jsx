@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import useThemeStyles from '../../hooks/useThemeStyles';
 import Glyph from './Glyph';
 import Panel from './Panel';
 import Pill from './Pill';
@@ -21,6 +22,7 @@ export default function Notice({
   children,
 }) {
   const { icon, color } = TONES[tone];
+  const { border } = useThemeStyles();
   const isOutcome = tone === 'error' || tone === 'success';
   // iOS has no live regions.
   useAnnouncement(Platform.OS === 'ios' && isOutcome && title);
@@ -28,7 +30,7 @@ export default function Notice({
     <Panel
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={styles.notice}
+      style={[styles.notice, border.tint]}
     >
       <Glyph name={icon} color={color} />
       <View style={styles.content}>
@@ -56,7 +58,13 @@ export default function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
+  // The border sets a notice apart inside a card or a dialog.
+  notice: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingVertical: 12,
+    borderWidth: 1,
+  },
   content: { flex: 1, gap: 2 },
   message: { paddingTop: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: 4,
     justifyContent: 'center',
   },
   pill: {

@@ -42,7 +42,7 @@ export default function PromptDialog({
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <SafeAreaView style={styles.viewport}>
-          <Panel style={styles.dialog}>
+          <Panel style={[styles.dialog, { borderColor: colors.tint }]}>
             {/* The title scrolls too, which leaves room for a field above a landscape keyboard. */}
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
     padding: 0,
+    borderWidth: 1,
     borderRadius: 24,
   },
   content: { gap: 12, padding: 24, paddingBottom: 12 },
@@ -113,6 +114,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: 8,
-    padding: 16,
+    padding: 24,
+    paddingTop: 12,
+    paddingBottom: 20,
   },
 });

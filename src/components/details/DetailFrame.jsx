@@ -39,9 +39,11 @@ export default function DetailFrame({
           <Typography color="muted" style={styles.timeSpan}>
             {formatTimeSpan(row, formatter)}
           </Typography>
-          {badges}
-          {/* In a side pane, the list beside it shows the badge. */}
-          {hasBackButton && <OfflineBadge />}
+          <View style={styles.badges}>
+            {badges}
+            {/* In a side pane, the list beside it shows the badge. */}
+            {hasBackButton && <OfflineBadge />}
+          </View>
         </View>
         {children}
       </ScrollBody>
@@ -57,5 +59,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 8 },
   timeSpan: { flexGrow: 1, flexShrink: 1 },
 });

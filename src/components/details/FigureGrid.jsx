@@ -2,7 +2,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Figure from '../common/Figure';
 import Typography from '../common/Typography';
 
-const MIN_CELL_WIDTH = 104;
+const MIN_CELL_WIDTH = 102;
 
 /** Up to three columns of `figures`, each `{ label, kind, value }` or `{ label, element }`. */
 export default function FigureGrid({ figures }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { describeError } from '../../i18n/labels';
 import ActionButton from '../common/ActionButton';
@@ -13,8 +13,10 @@ export default function FailurePage({ error, onRetry, children }) {
     <SafeAreaView style={styles.screen}>
       <ScrollBody>
         <EmptyMessage icon="alert-circle-outline" {...describeError(t, error)}>
-          <ActionButton label={t('common.retry')} onPress={onRetry} />
-          {children}
+          <View style={styles.actions}>
+            <ActionButton label={t('common.retry')} onPress={onRetry} />
+            {children}
+          </View>
         </EmptyMessage>
       </ScrollBody>
     </SafeAreaView>
@@ -23,4 +25,5 @@ export default function FailurePage({ error, onRetry, children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  actions: { width: '100%', maxWidth: 320, gap: 12, paddingTop: 12 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { NARROW_CONTENT_WIDTH } from '../../config/metrics';
+import { NARROW_CONTENT_WIDTH, SCREEN_PADDING } from '../../config/metrics';
 import useObservable from '../../hooks/useObservable';
 import useRuntime from '../../hooks/useRuntime';
 import ErrorNotice from '../common/ErrorNotice';
@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: NARROW_CONTENT_WIDTH,
-    padding: 12,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
   },
 });

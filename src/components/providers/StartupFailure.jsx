@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { quarantineOwnerData } from '../../services/storage/ownerData';
 import ActionButton from '../common/ActionButton';
 import Typography from '../common/Typography';
@@ -23,7 +24,7 @@ export default function StartupFailure({ error, storage, onRetry, onError }) {
               quarantineOwnerData(storage, damagedNames).then(onRetry, onError)
             }
           />
-          <Typography variant="caption" color="muted">
+          <Typography variant="caption" color="muted" style={styles.names}>
             {t('errors.ownerDataDamaged.affected', { names })}
           </Typography>
         </>
@@ -31,3 +32,7 @@ export default function StartupFailure({ error, storage, onRetry, onError }) {
     </FailurePage>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { textAlign: 'center' },
+});

@@ -82,7 +82,8 @@ const styles = StyleSheet.create({
     padding: 0,
     paddingRight: 4,
   },
-  swipeActions: { flexDirection: 'row', gap: 8, paddingLeft: 8 },
+  // The inset keeps the actions from showing around the corners of a closed row.
+  swipeActions: { flexDirection: 'row', gap: 8, padding: 2, paddingLeft: 8 },
   swipeAction: {
     minWidth: 72,
     paddingHorizontal: 8,

@@ -19,11 +19,14 @@ import ServerSummary from './ServerSummary';
 
 const MAX_SHEET_WIDTH = 520;
 
-function Backdrop(backdropProps) {
+function Backdrop({ style, ...backdropProps }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
+      opacity={1}
+      style={[style, { backgroundColor: colors.backdrop }]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t('common.cancel')}

@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import ActionButton from '../../components/common/ActionButton';
 import BrandMark from '../../components/common/BrandMark';
@@ -15,13 +20,17 @@ const FEATURE_ICONS = {
   privacy: 'shield-check',
 };
 
+// Below this window height, a smaller hero keeps the button in view.
+const MIN_REGULAR_HEIGHT = 760;
+
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
       <BrandHeader>
-        <View style={styles.hero}>
-          <BrandMark size={96} />
+        <View style={[styles.hero, isCompact && styles.compactHero]}>
+          <BrandMark size={isCompact ? 72 : 96} />
           <Typography
             role="heading"
             variant="display"
@@ -71,6 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 56,
   },
+  compactHero: { paddingTop: 16, paddingBottom: 24 },
   centered: { textAlign: 'center' },
   body: {
     flexGrow: 1,

@@ -29,9 +29,9 @@ export default function SettingsScreen() {
           <View style={columnStyle}>
             <DisplaySection />
             <WidgetSection />
+            <LockSection />
           </View>
           <View style={columnStyle}>
-            <LockSection />
             <BackupSection />
             <StorageSection />
             <AboutSection />
