@@ -6,7 +6,10 @@ import { SPLIT_VIEW_MIN_WIDTH } from '../config/metrics';
 /** Opens a row in the side pane when the window is wide, else on `detailRouteName`. */
 export default function useRowSelection(detailRouteName) {
   const navigation = useNavigation();
-  const isSplitView = useWindowDimensions().width >= SPLIT_VIEW_MIN_WIDTH;
+  const isWide = useWindowDimensions().width >= SPLIT_VIEW_MIN_WIDTH;
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  // Removing the pane would discard the text in a form that it has opened.
+  const isSplitView = isWide || isFormOpen;
   const [selectedRow, setSelectedRow] = useState(null);
 
   const openRow = useCallback(
@@ -27,5 +30,5 @@ export default function useRowSelection(detailRouteName) {
     }, [selectedRow, isSplitView, openRow]),
   );
 
-  return { isSplitView, selectedRow, openRow };
+  return { isSplitView, selectedRow, openRow, setIsFormOpen };
 }

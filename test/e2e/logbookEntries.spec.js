@@ -65,6 +65,32 @@ test.describe('a link that arrives while a note is typed', () => {
   });
 });
 
+test('a note typed in the side pane survives a narrower window', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1180, height: 744 });
+  await openNewestCommute(app);
+  await app.pressButton('Add note');
+  await app.getField('Note').fill('Client visit');
+  await page.setViewportSize({ width: 744, height: 1180 });
+  await app.pressButton('Save');
+  await expect(app.getButton('Search places')).toBeHidden();
+  await expect(app.getText('Client visit')).toBeVisible();
+});
+
+test('a row keeps its size while drives are being selected', async ({
+  app,
+}) => {
+  await app.pressButton('Drives');
+  const row = app.getButton(/→/).first();
+  await row.hover();
+  const { x, width } = await row.boundingBox();
+  await app.pressButton('Tag drives');
+  const checkbox = app.getByRole('checkbox', /→/).first();
+  expect(await checkbox.boundingBox()).toMatchObject({ x, width });
+});
+
 test('Select all tags only the drives of the current filter', async ({
   app,
 }) => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useFormPresence from '../../hooks/useFormPresence';
 import DiscardDialog from './DiscardDialog';
 import DiscardGuard from './DiscardGuard';
 import PromptDialog from './PromptDialog';
@@ -14,6 +15,7 @@ export default function FormDialog({
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { isDirty } = form.formState;
+  useFormPresence();
   return (
     <>
       {isConfirmingDiscard ? (

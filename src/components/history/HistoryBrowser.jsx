@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { LIST_PANE_WIDTH } from '../../config/metrics';
+import { FormPresenceContext } from '../../hooks/useFormPresence';
 import useRefresh from '../../hooks/useRefresh';
 import EmptyMessage from '../common/EmptyMessage';
 import GlyphButton from '../common/GlyphButton';
@@ -32,7 +33,7 @@ export default function HistoryBrowser({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { refresh, isRefreshing } = useRefresh();
-  const { isSplitView, selectedRow, openRow } = selection;
+  const { isSplitView, selectedRow, openRow, setIsFormOpen } = selection;
   const updateFilter = changes => onFilterChange({ ...filter, ...changes });
 
   return (
@@ -68,11 +69,13 @@ export default function HistoryBrowser({
       {isSplitView && (
         <View style={[styles.detailPane, { borderColor: colors.tint }]}>
           {selectedRow ? (
-            <DetailComponent
-              key={selectedRow.id}
-              row={selectedRow}
-              hasBackButton={false}
-            />
+            <FormPresenceContext value={setIsFormOpen}>
+              <DetailComponent
+                key={selectedRow.id}
+                row={selectedRow}
+                hasBackButton={false}
+              />
+            </FormPresenceContext>
           ) : (
             <EmptyMessage icon={icon} title={t(`history.${kind}.choose`)} />
           )}

@@ -13,6 +13,7 @@ export default function SelectableDriveRow({ row, ...rowProps }) {
   const isChecked = selectedDrives.has(row.startAt);
   return (
     <DriveRow
+      {...rowProps}
       row={row}
       role="checkbox"
       aria-checked={isChecked}
