@@ -1,5 +1,5 @@
 import { groups, pairs, sort, sum } from 'd3-array';
-import { getMonthKey, rangesOverlap } from '../utils/calendar';
+import { getMonthKey, hasRangeOverlap } from '../utils/calendar';
 import { HOUR_MS, MINUTES_PER_DAY, MINUTE_MS } from '../utils/time';
 import { DISTANCE_TOLERANCE_KM } from '../utils/units';
 
@@ -64,7 +64,7 @@ export function findParkedStops({ drives, charges, gaps, missingRanges }) {
   return pairs(sort([...drives, ...charges], row => row.startAt))
     .filter(([previous, next]) => isParkedBetween(previous, next))
     .map(([previous, next]) => buildStop(previous, next))
-    .filter(stop => !unknownRanges.some(range => rangesOverlap(stop, range)));
+    .filter(stop => !unknownRanges.some(range => hasRangeOverlap(stop, range)));
 }
 
 function calculateDrain(stops, efficiencyKwhPerKm) {

@@ -1,5 +1,5 @@
 import { pairs, sort } from 'd3-array';
-import { isInRange, rangesOverlap } from '../utils/calendar';
+import { isInRange, hasRangeOverlap } from '../utils/calendar';
 import { buildStop, isOdometerUnchanged } from './parkedDrain';
 
 const MIN_STOP_MINUTES = 3;
@@ -39,7 +39,7 @@ export function buildTimeline({ drives, charges, gaps, missingRanges }) {
   ).filter(
     stop =>
       stop.durationMin >= MIN_STOP_MINUTES &&
-      !unknownRanges.some(range => rangesOverlap(stop, range)),
+      !unknownRanges.some(range => hasRangeOverlap(stop, range)),
   );
   return sort([...rowEvents, ...stopEvents], event => event.from);
 }
@@ -47,7 +47,7 @@ export function buildTimeline({ drives, charges, gaps, missingRanges }) {
 /** Includes the events that cross a bound of `range`. */
 export const selectEventsInRange = (events, range) =>
   events.filter(
-    event => isInRange(event.from, range) || rangesOverlap(event, range),
+    event => isInRange(event.from, range) || hasRangeOverlap(event, range),
   );
 
 /** Returns the point at `x` when it lies strictly between two of `points`, else null. */

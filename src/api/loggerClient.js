@@ -22,7 +22,7 @@ import parseResponse from './parseResponse';
 import { PATHS } from './paths';
 import createTransport from './transport';
 
-const ROW_KINDS = {
+const ENDPOINTS_BY_KIND = {
   drives: {
     buildListPath: PATHS.drives,
     buildDetailPath: PATHS.drive,
@@ -149,7 +149,7 @@ export default function createLoggerClient({
      * Servers before 1.21.0 ignore `startsFrom` and `endsBy`.
      */
     async getRows(kind, car, { page, pageSize, startsFrom, endsBy, signal }) {
-      const { buildListPath, mapList } = ROW_KINDS[kind];
+      const { buildListPath, mapList } = ENDPOINTS_BY_KIND[kind];
       const params = {
         page,
         show: pageSize,
@@ -165,7 +165,7 @@ export default function createLoggerClient({
 
     /** Resolves with `{ row, points }` of one drive or charge. */
     async getDetail(kind, car, id, { signal } = {}) {
-      const { buildDetailPath, mapDetail } = ROW_KINDS[kind];
+      const { buildDetailPath, mapDetail } = ENDPOINTS_BY_KIND[kind];
       const { data } = await requestData(buildDetailPath(car.id, id), {
         signal,
       });

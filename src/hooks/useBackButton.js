@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onPress` instead of leaving the screen. */
-export default function useBackButton(onPress, isEnabled = true) {
+export default function useBackButton(onPress, isEnabled) {
   const navigation = useNavigation();
   const isActive = isEnabled && Platform.OS === 'android';
   // The newest listener runs first, so subscribing on each render would overtake an open dialog's.

@@ -1,10 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { rangesOverlap } from '../utils/calendar';
+import { hasRangeOverlap } from '../utils/calendar';
+import scheduleIdleTask from '../utils/scheduleIdleTask';
 import { getHistoryQueryKey } from './useHistoryQuery';
 import useSession from './useSession';
-
-const MAX_BACKGROUND_DELAY_MS = 1000;
 
 /** Cancels first: invalidation alone lets a first read finish on outdated rows. */
 async function reloadQueries(queryClient, queries) {
@@ -18,7 +17,7 @@ function reloadChangedQueries(queryClient, queryKey, changedRange) {
   const changedQueries = queryClient.getQueryCache().findAll({
     queryKey,
     predicate: query =>
-      rangesOverlap(query.meta.getRange(query.state.data), changedRange),
+      hasRangeOverlap(query.meta.getRange(query.state.data), changedRange),
   });
   const isCovered = query => query.isActive() && !query.meta.isFocused();
   const coveredQueries = changedQueries.filter(isCovered);
@@ -26,9 +25,9 @@ function reloadChangedQueries(queryClient, queryKey, changedRange) {
     queryClient,
     changedQueries.filter(query => !isCovered(query)),
   );
-  requestIdleCallback(() => reloadQueries(queryClient, coveredQueries), {
-    timeout: MAX_BACKGROUND_DELAY_MS,
-  });
+  if (coveredQueries.length > 0) {
+    scheduleIdleTask(() => reloadQueries(queryClient, coveredQueries));
+  }
 }
 
 /** Reloads the queries of `car` whose rows have changed. */

@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+const REFERENCE_YEAR = 2025;
+
 const padTwoDigits = value => (value < 10 ? `0${value}` : `${value}`);
 
 // The two key functions run once per row, where dayjs is 12x slower than Date.
@@ -40,6 +42,13 @@ export function getRecentDaysRange(dayCount, now) {
   };
 }
 
+/** Identifies the device's time zone by its winter and summer offsets. */
+export function getTimeZoneSignature() {
+  return [0, 6]
+    .map(month => new Date(REFERENCE_YEAR, month).getTimezoneOffset())
+    .join('/');
+}
+
 /** An absent bound of `range` is open. */
 export function isInRange(timestamp, range) {
   return (
@@ -47,7 +56,7 @@ export function isInRange(timestamp, range) {
   );
 }
 
-export function rangesOverlap(first, second) {
+export function hasRangeOverlap(first, second) {
   return (
     (first.from ?? -Infinity) < (second.to ?? Infinity) &&
     (second.from ?? -Infinity) < (first.to ?? Infinity)

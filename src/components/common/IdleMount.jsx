@@ -1,16 +1,12 @@
 import { startTransition, useEffect, useState } from 'react';
-
-const MAX_DELAY_MS = 1000;
+import scheduleIdleTask from '../../utils/scheduleIdleTask';
 
 /** Mounts expensive content once the thread is idle, so that it does not delay what comes first. */
 export default function IdleMount({ fallback = null, children }) {
   const [isMounted, setIsMounted] = useState(false);
-  useEffect(() => {
-    const callbackId = requestIdleCallback(
-      () => startTransition(() => setIsMounted(true)),
-      { timeout: MAX_DELAY_MS },
-    );
-    return () => cancelIdleCallback(callbackId);
-  }, []);
+  useEffect(
+    () => scheduleIdleTask(() => startTransition(() => setIsMounted(true))),
+    [],
+  );
   return isMounted ? children : fallback;
 }

@@ -8,7 +8,7 @@ import {
 import { sumCharges, sumDrives } from '../../analytics/totals';
 import useConnection from '../../hooks/useConnection';
 import useSyncStatus from '../../hooks/useSyncStatus';
-import { isInRange, rangesOverlap } from '../../utils/calendar';
+import { isInRange, hasRangeOverlap } from '../../utils/calendar';
 import ChartPanel from '../charts/ChartPanel';
 import LineChart from '../charts/LineChart';
 import ActionButton from '../common/ActionButton';
@@ -30,7 +30,7 @@ export default function DayTimeline({ rows, dayRange, onSelectDay }) {
     [rows, from, to],
   );
   const missingRanges = rows.missingRanges.filter(range =>
-    rangesOverlap(range, dayRange),
+    hasRangeOverlap(range, dayRange),
   );
   if ((isOffline || error) && syncedAt !== null && syncedAt < from) {
     return <MissingDatesNotice ranges={[{ from: syncedAt }]} />;

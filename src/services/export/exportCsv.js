@@ -1,4 +1,4 @@
-import { getDayKey, rangesOverlap } from '../../utils/calendar';
+import { getDayKey, hasRangeOverlap } from '../../utils/calendar';
 import { getCurrentAsOf } from '../history/historyIndex';
 import readFilteredRows from '../logbook/readFilteredRows';
 import buildCsv from './buildCsv';
@@ -21,7 +21,7 @@ async function syncNewestRows(history, { range = {}, isOffline }) {
   const isOutdated =
     (isOffline || error) &&
     syncedAt &&
-    rangesOverlap(range, { from: syncedAt });
+    hasRangeOverlap(range, { from: syncedAt });
   return isOutdated
     ? { from: Math.max(syncedAt, range.from ?? 0), to: range.to }
     : null;

@@ -53,7 +53,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
     const controller = new AbortController();
     const context = { client, car: getCar(), store, signal: controller.signal };
     state.setState({ isSyncing: true });
-    remoteRows.clear();
+    remoteRows.clearRows();
     try {
       await syncHistory({
         ...context,
@@ -157,6 +157,6 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
       detailCache,
       onCacheError: reportError,
     }),
-    close: remoteRows.clear,
+    close: remoteRows.clearRows,
   };
 }

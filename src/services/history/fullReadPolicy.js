@@ -1,17 +1,10 @@
+import { getTimeZoneSignature } from '../../utils/calendar';
 import { DAY_MS } from '../../utils/time';
 import { countRows } from './historyIndex';
 import { END_MONTH } from './monthWindows';
 import { ROW_KINDS } from './rowOrder';
 
 const FULL_READ_INTERVAL_MS = 7 * DAY_MS;
-const REFERENCE_YEAR = 2025;
-
-/** Identifies the device's time zone by its winter and summer offsets. */
-export function getTimeZoneSignature() {
-  return [0, 6]
-    .map(month => new Date(REFERENCE_YEAR, month).getTimezoneOffset())
-    .join('/');
-}
 
 /** The server's counts include the open drive or charge, which no list shows. */
 export function countFinishedRows(car, carState) {

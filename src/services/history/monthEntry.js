@@ -6,36 +6,22 @@ import {
   sumDrivesByDay,
   sumTotals,
 } from '../../analytics/totals';
+import { getTimeZoneSignature } from '../../utils/calendar';
+import retainEvictedTotals from './retainEvictedTotals';
 import { compareRows } from './rowOrder';
 
-// A month entry is `{ drives, charges }`, each `{ rows, dayTotals }`. Evicting a
-// month sets `drives.rows` to null and keeps its day totals. A section with
-// unreadable rows has `uncountedRowCount`: how many of those its totals lack.
+// A month entry is `{ drives, charges }`, each `{ rows, dayTotals, timeZone }`.
+// Evicting a month sets `drives.rows` to null and keeps its day totals. A section
+// with unreadable rows has `uncountedRowCount`: how many of those its totals lack.
 
 const SUM_BY_DAY = { drives: sumDrivesByDay, charges: sumChargesByDay };
 
 export function buildSection(kind, rows) {
-  return { rows, dayTotals: SUM_BY_DAY[kind](rows) };
-}
-
-/**
- * Evicted drives cannot be checked one by one. Their totals are kept only when the
- * drives that became unreadable account for every drive that `rows` lacks.
- */
-function rebuildEvictedSection({ rows, gapRowCount, cachedSection }) {
-  const { dayTotals, uncountedRowCount = 0 } = cachedSection;
-  const missingRowCount =
-    sumTotals(Object.values(dayTotals)).driveCount - rows.length;
-  if (
-    missingRowCount > 0 &&
-    missingRowCount <= gapRowCount - uncountedRowCount
-  ) {
-    return {
-      ...cachedSection,
-      uncountedRowCount: gapRowCount - missingRowCount,
-    };
-  }
-  return { ...buildSection('drives', rows), uncountedRowCount: gapRowCount };
+  return {
+    rows,
+    dayTotals: SUM_BY_DAY[kind](rows),
+    timeZone: getTimeZoneSignature(),
+  };
 }
 
 /**
@@ -54,7 +40,11 @@ export async function buildSectionAroundGaps({
   }
   const gapRowCount = sum(gaps, gap => gap.rowCount);
   if (cachedSection?.rows === null) {
-    return rebuildEvictedSection({ rows, gapRowCount, cachedSection });
+    return retainEvictedTotals({
+      section: { ...buildSection(kind, rows), uncountedRowCount: gapRowCount },
+      evictedSection: cachedSection,
+      gaps,
+    });
   }
   const fetchedStarts = new Set(rows.map(row => row.startAt));
   const rowsInGaps = (cachedSection?.rows ?? []).filter(

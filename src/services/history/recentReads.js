@@ -5,7 +5,7 @@ import { sumDrives, sumTotals } from '../../analytics/totals';
 import {
   getCalendarRange,
   getDayKey,
-  rangesOverlap,
+  hasRangeOverlap,
 } from '../../utils/calendar';
 import { getWindowRange } from './monthWindows';
 import { overlapsRange } from './unreadableGaps';
@@ -18,7 +18,9 @@ function getCoverage(history, kind, range) {
   const { recentReadAt, unreadWindows, gaps } = history.state.getState().index;
   const isRead =
     recentReadAt >= range.from &&
-    !unreadWindows.some(window => rangesOverlap(getWindowRange(window), range));
+    !unreadWindows.some(window =>
+      hasRangeOverlap(getWindowRange(window), range),
+    );
   if (!isRead) {
     return 'unread';
   }

@@ -46,7 +46,7 @@ export default function createRemoteRows({ client, getCar, store }) {
   let windowRequests = [];
   let expiryTimer;
 
-  function clear() {
+  function clearRows() {
     clearTimeout(expiryTimer);
     windowRequests = [];
   }
@@ -108,13 +108,13 @@ export default function createRemoteRows({ client, getCar, store }) {
     const request = getWindowRequest(options);
     readAhead(options, request.window);
     const { error, gaps, rowsByMonth } = await request.result;
+    clearTimeout(expiryTimer);
+    expiryTimer = setTimeout(clearRows, RETENTION_MS);
     if (error) {
       throw error;
     }
-    clearTimeout(expiryTimer);
-    expiryTimer = setTimeout(clear, RETENTION_MS);
     return { rows: rowsByMonth.get(options.month) ?? [], gaps };
   }
 
-  return { clear, readMonth };
+  return { clearRows, readMonth };
 }

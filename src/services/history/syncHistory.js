@@ -1,12 +1,11 @@
 import AppError from '../../utils/AppError';
-import { isInRange } from '../../utils/calendar';
+import { getTimeZoneSignature, isInRange } from '../../utils/calendar';
 import { DAY_MS } from '../../utils/time';
 import yieldToEventLoop from '../../utils/yieldToEventLoop';
 import fetchWindow from './fetchWindow';
 import {
   buildCheckpoint,
   countFinishedRows,
-  getTimeZoneSignature,
   isFullReadDue,
 } from './fullReadPolicy';
 import hasRewrittenRows from './hasRewrittenRows';

@@ -1,3 +1,4 @@
+import { getUtcMonth } from '../../../src/services/history/monthWindows';
 import readRows from '../../../src/services/history/readRows';
 import {
   createSyncedHistory,
@@ -135,13 +136,15 @@ test('a deleted drive beside an unreadable one is dropped', async () => {
 describe('in a month whose drives are evicted', () => {
   const DRIVE_COUNT = 6000;
 
-  /** Returns two consecutive drives from the middle of an evicted month. */
-  function selectEvictedDrives(logger) {
-    const drives = logger.getDrives(1).slice(300);
-    const index = drives.findIndex(
-      drive => new Date(drive.startAt).getUTCDate() === 15,
+  /** Returns the first two drives from `day`, `monthOffset` months after the history's first. */
+  function selectEvictedDrives(logger, { day = 15, monthOffset = 1 } = {}) {
+    const drives = logger.getDrives(1);
+    const from = Date.UTC(
+      1970,
+      getUtcMonth(drives[0].startAt) + monthOffset,
+      day,
     );
-    return drives.slice(index, index + 2);
+    return drives.filter(drive => drive.startAt >= from).slice(0, 2);
   }
 
   test('a drive deleted as another becomes unreadable leaves the totals', async () => {
@@ -165,6 +168,42 @@ describe('in a month whose drives are evicted', () => {
     await history.sync({ isFullRead: true });
     expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
   });
+
+  test('a drive edited on another day than an unreadable one changes the totals', async () => {
+    const { logger, history } = await createSyncedHistory({
+      driveCount: DRIVE_COUNT,
+    });
+    const initialDistanceKm = getLifetime(history).distanceKm;
+    const [editedDrive] = selectEvictedDrives(logger, { day: 20 });
+    logger.updateDrive(1, selectEvictedDrives(logger)[0].id, UNREADABLE);
+    logger.updateDrive(1, editedDrive.id, {
+      distanceKm: editedDrive.distanceKm + 500,
+    });
+    await history.sync({ isFullRead: true });
+    expect(getLifetime(history).distanceKm).toBeCloseTo(
+      initialDistanceKm + 500,
+    );
+  });
+
+  test.each([
+    ['the same month', { day: 10 }],
+    ['the next month', { day: 1, monthOffset: 2 }],
+  ])(
+    'a deletion on another day keeps an unreadable drive of %s counted',
+    async (description, date) => {
+      const { logger, history } = await createSyncedHistory({
+        driveCount: DRIVE_COUNT,
+      });
+      logger.updateDrive(
+        1,
+        selectEvictedDrives(logger, date)[0].id,
+        UNREADABLE,
+      );
+      logger.removeDrive(1, selectEvictedDrives(logger, { day: 20 })[0].id);
+      await history.sync({ isFullRead: true });
+      expect(getLifetime(history).driveCount).toBe(DRIVE_COUNT - 1);
+    },
+  );
 
   test('a drive that became unreadable stays counted over repeated reads', async () => {
     const { logger, history } = await createSyncedHistory({
