@@ -9,7 +9,7 @@ const { secret } = TEST_LOGINS.bearer;
 test('the audit finds a secret that was in memory before a relaunch', async ({
   page,
   baseURL,
-  allowedOrigins,
+  loggersByOrigin,
   startLogger,
 }) => {
   const app = createAppDriver(page);
@@ -17,7 +17,7 @@ test('the audit finds a secret that was in memory before a relaunch', async ({
     page,
     app,
     baseURL,
-    allowedOrigins,
+    loggersByOrigin,
   });
   const logger = await startLogger({ driveCount: 0, carNames: [secret] });
   logger.addDrive(1, { endAddress: secret });
@@ -41,5 +41,27 @@ test('the audit finds a secret that was in memory before a relaunch', async ({
 
   await expect(assertNothingLeaked()).rejects.toThrow(
     'Secret found in: reduxStates,queryKeys,queryErrors,glances,exportedFiles,storage',
+  );
+});
+
+test("the audit finds another logger's secret in a request header", async ({
+  page,
+  baseURL,
+  loggersByOrigin,
+  startLogger,
+}) => {
+  const app = createAppDriver(page);
+  const assertNothingLeaked = await startLeakAudit({
+    page,
+    app,
+    baseURL,
+    loggersByOrigin,
+  });
+  const logger = await startLogger({ driveCount: 0, auth: 'header' });
+  await app.launchWithServer(logger, { login: { secret } });
+  await expect(app.getButton('Edit credentials')).toBeVisible();
+
+  await expect(assertNothingLeaked()).rejects.toThrow(
+    "A logger received another logger's secret",
   );
 });

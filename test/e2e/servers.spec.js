@@ -47,9 +47,15 @@ test('Acceptance check 9: Server switch', async ({
   app,
   startLogger,
 }) => {
-  const secondLogger = await startLogger({ carNames: ['Comet'], seed: 2 });
+  // The logins differ, so that the audit detects one sent to the other server.
+  const firstLogger = await startLogger({ auth: 'header' });
+  const secondLogger = await startLogger({
+    auth: 'bearer',
+    carNames: ['Comet'],
+    seed: 2,
+  });
   secondLogger.setStatus(1, { batteryLevel: 33 });
-  await app.launchWithServer(await startLogger());
+  await app.launchWithServer(firstLogger);
   await app.addServer(secondLogger, { name: 'Cabin' });
   await app.switchServer('Garage');
   await expect(app.getText('60%')).toBeVisible();

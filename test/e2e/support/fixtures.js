@@ -4,30 +4,30 @@ const { createAppDriver } = require('./createAppDriver');
 const { startLeakAudit } = require('./leakAudit');
 
 const test = baseTest.extend({
-  // The origins the app may contact. Each started logger adds its own.
+  // The servers the app may contact. Each started logger adds itself.
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
-  allowedOrigins: ({}, provide) => provide(new Set()),
+  loggersByOrigin: ({}, provide) => provide(new Map()),
 
   /** `startLogger(options)`, closed when the test ends. */
-  async startLogger({ allowedOrigins }, provide) {
+  async startLogger({ loggersByOrigin }, provide) {
     const loggers = [];
     await provide(async options => {
       const logger = await startLogger({ driveCount: 200, ...options });
       loggers.push(logger);
-      allowedOrigins.add(logger.url);
+      loggersByOrigin.set(logger.url, logger);
       return logger;
     });
     await Promise.all(loggers.map(logger => logger.close()));
   },
 
   /** The app's driver. Every flow that uses it is audited for leaks and crashes. */
-  async app({ page, baseURL, allowedOrigins }, provide) {
+  async app({ page, baseURL, loggersByOrigin }, provide) {
     const app = createAppDriver(page);
     const assertNothingLeaked = await startLeakAudit({
       page,
       app,
       baseURL,
-      allowedOrigins,
+      loggersByOrigin,
     });
     await provide(app);
     await assertNothingLeaked();

@@ -3,16 +3,33 @@ const { expect } = require('@playwright/test');
 const { COST_WRITE_TOKEN, TEST_LOGINS } = require('../../../dev/testLogins');
 const { installStateProbe } = require('./installStateProbe');
 
-const SECRETS = [
-  ...Object.values(TEST_LOGINS).map(login => login.secret),
-  btoa(`${TEST_LOGINS.basic.username}:${TEST_LOGINS.basic.secret}`),
-  COST_WRITE_TOKEN,
-];
+const { basic, accessProxy, bearer, header } = TEST_LOGINS;
+const SECRETS_BY_AUTH = {
+  none: [],
+  basic: [basic.secret, btoa(`${basic.username}:${basic.secret}`)],
+  accessProxy: [accessProxy.secret],
+  bearer: [bearer.secret],
+  header: [header.secret],
+};
+const SECRETS = [...Object.values(SECRETS_BY_AUTH).flat(), COST_WRITE_TOKEN];
 
 const isCostWrite = ({ method, url }) =>
   method === 'put' && url.endsWith('/cost');
 
 const containsSecret = text => SECRETS.some(secret => text.includes(secret));
+
+/** Loggers with the same `auth` share a login, so a leak between them is not detected. */
+function hasForeignSecret(request, logger) {
+  const { auth, costWrite } = logger.getSettings();
+  const ownSecrets = [
+    ...SECRETS_BY_AUTH[auth],
+    ...(costWrite ? [COST_WRITE_TOKEN] : []),
+  ];
+  const sentText = JSON.stringify([request.headers, request.data]);
+  return SECRETS.some(
+    secret => !ownSecrets.includes(secret) && sentText.includes(secret),
+  );
+}
 
 const readDownload = async download =>
   download.suggestedFilename() +
@@ -22,7 +39,7 @@ const readDownload = async download =>
  * Records what `page` sends, logs, shares and holds in memory. Resolves with a
  * function that asserts the privacy rules.
  */
-async function startLeakAudit({ page, app, baseURL, allowedOrigins }) {
+async function startLeakAudit({ page, app, baseURL, loggersByOrigin }) {
   const serverRequests = [];
   const externalUrls = [];
   const logLines = [];
@@ -72,7 +89,16 @@ async function startLeakAudit({ page, app, baseURL, allowedOrigins }) {
     expect(screenText).not.toMatch(/\bNaN\b|\bundefined\b|Invalid Date/);
     expect(externalUrls).toEqual([]);
     expect(
-      urls.filter(url => !allowedOrigins.has(new URL(url).origin)),
+      urls.filter(url => !loggersByOrigin.has(new URL(url).origin)),
+    ).toEqual([]);
+    expect(
+      serverRequests.filter(request =>
+        hasForeignSecret(
+          request,
+          loggersByOrigin.get(new URL(request.url).origin),
+        ),
+      ),
+      "A logger received another logger's secret",
     ).toEqual([]);
     expect(urls.filter(url => /command|wake_up|logging/.test(url))).toEqual([]);
     expect(
