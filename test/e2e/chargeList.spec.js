@@ -3,6 +3,7 @@ const { expect, test } = require('./support/fixtures');
 const { trackRequests } = require('./support/validScreen');
 
 const HOUR_MS = 3600000;
+const NOW = Date.parse('2027-01-20T15:00:00Z');
 
 async function openCharges({ page, app }, logger) {
   await page.clock.install();
@@ -51,6 +52,41 @@ for (const [filterName, expectedAddress] of [
     await expect(app.getText(expectedAddress)).toBeVisible();
   });
 }
+
+test.describe('with charges on both sides of a month boundary', () => {
+  test.beforeEach(async ({ page, app, startLogger }) => {
+    const logger = await startLogger({ driveCount: 0, now: NOW });
+    logger.addCharge(1, {
+      startAt: Date.parse('2026-12-31T23:30:00+01:00'),
+      durationMin: 45,
+      address: 'Barn',
+    });
+    logger.addCharge(1, {
+      startAt: Date.parse('2027-01-01T00:30:00+01:00'),
+      address: 'Zürich',
+    });
+    await page.clock.setSystemTime(NOW);
+    await app.launchWithServer(logger);
+    await app.pressButton('Charges');
+    await expect(app.getText('2 charges shown')).toBeVisible();
+  });
+
+  test('a date range leaves only the charge that starts in it', async ({
+    app,
+  }) => {
+    await app.pressButton('All dates');
+    await app.chooseOption('Last month');
+    await expect(app.getText('1 charge shown')).toBeVisible();
+    await expect(app.getText('Barn')).toBeVisible();
+  });
+
+  test('a place leaves only the matching charge', async ({ app }) => {
+    await app.pressButton('Search places');
+    await app.getField('Place').fill('zurich');
+    await expect(app.getText('1 charge shown')).toBeVisible();
+    await expect(app.getText('Zürich')).toBeVisible();
+  });
+});
 
 for (const version of ['1.25.0', '1.21.1']) {
   test(`a running charge becomes one finished row on server ${version}`, async ({

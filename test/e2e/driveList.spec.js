@@ -83,6 +83,28 @@ test("a drive across midnight counts toward its start day on the phone's clock",
   await expect(app.getText('23:50')).toBeVisible();
 });
 
+test('the day header stays at the top while its rows scroll', async ({
+  page,
+  app,
+  startLogger,
+}) => {
+  await openDrives({ page, app, startLogger }, { driveCount: 0 }, logger => {
+    for (let hour = 0; hour < 24; hour++) {
+      logger.addDrive(1, { startAt: Date.UTC(2027, 0, 18, 23 + hour) });
+    }
+  });
+  await expect(app.getText('24 drives shown')).toBeAttached();
+  // The pinned header is a copy that follows the list's own.
+  const header = app.getByRole('heading', 'Yesterday').last();
+  const initialY = (await header.boundingBox()).y;
+
+  await scrollListToEnd(page);
+
+  await expect(app.getText('24 drives shown')).toBeInViewport();
+  await expect(header).toBeInViewport({ ratio: 1 });
+  expect((await header.boundingBox()).y).toBeLessThanOrEqual(initialY);
+});
+
 test('the list requests no drive detail', async ({
   page,
   app,
