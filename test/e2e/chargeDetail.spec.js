@@ -37,6 +37,21 @@ test('Acceptance check 7: Charging cost', async ({ app, detail, logger }) => {
   await expect(detail.getFigure('Per kWh drawn')).toHaveText('£0.27');
 });
 
+test('a charge shows how long and where it ran', async ({
+  app,
+  detail,
+  logger,
+}) => {
+  logger.addCharge(CAR_ID, { address: 'Lakeside', durationMin: 95 });
+  await app.launchWithServer(logger);
+
+  await detail.openRow('Charges', 'Lakeside');
+
+  await expect(detail.getFigure('Duration')).toHaveText('1 h 35 min');
+  await expect(app.getByRole('heading', 'Lakeside')).toBeVisible();
+  await expect(detail.getMap().getByTestId('map-pin-charge')).toBeVisible();
+});
+
 test('a read-only server links to the cost page of TeslaMate', async ({
   app,
   detail,

@@ -50,6 +50,52 @@ test('Acceptance check 5: Drive detail', async ({
   await expect(page.getByTestId('map-route')).toBeVisible();
 });
 
+test("the summary shows the drive's figures", async ({
+  app,
+  detail,
+  logger,
+}) => {
+  await openDrive(
+    { app, detail, logger },
+    {
+      speedMaxKmh: 87,
+      startBattery: 64,
+      endBattery: 61,
+      outsideTempC: -7,
+      startOdometerKm: 20000,
+    },
+  );
+
+  await expect(detail.getFigure('Duration')).toHaveText('15 min');
+  await expect(detail.getFigure('Energy')).toHaveText('1.8 kWh');
+  await expect(detail.getFigure('Average speed')).toHaveText('48 km/h');
+  await expect(detail.getFigure('Max speed')).toHaveText('87 km/h');
+  await expect(detail.getFigure('Battery')).toHaveText('64→61 %');
+  await expect(detail.getFigure('Outside')).toHaveText('−7 °C');
+  await expect(detail.getFigure('Odometer')).toHaveText('20,012 km');
+});
+
+test('the end marker is on the last point of the route', async ({
+  app,
+  detail,
+  logger,
+  page,
+}) => {
+  await openDrive({ app, detail, logger });
+
+  await expect(async () => {
+    const routeEnd = await page.getByTestId('map-route').evaluate(path => {
+      const { x, y } = path
+        .getPointAtLength(path.getTotalLength())
+        .matrixTransform(path.getScreenCTM());
+      return { x, y };
+    });
+    const pin = await page.getByTestId('map-pin-end').boundingBox();
+    expect(pin.x + pin.width / 2).toBeCloseTo(routeEnd.x, 0);
+    expect(pin.y + pin.height / 2).toBeCloseTo(routeEnd.y, 0);
+  }).toPass({ timeout: 20000 });
+});
+
 test('a drive without points shows its summary and no map', async ({
   app,
   detail,
