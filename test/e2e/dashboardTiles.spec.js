@@ -25,6 +25,26 @@ test('Today starts again at midnight', async ({ page, app, startLogger }) => {
   await expect(getTile(app, 'Today')).toContainText('No finished drives');
 });
 
+test('Today includes a drive that ended while another screen covered it', async ({
+  page,
+  app,
+  startLogger,
+}) => {
+  const logger = await startLoggerWithOneDrive({ page, startLogger });
+  logger.setCarState(1, 'driving');
+  await app.launchWithServer(logger);
+  await app.waitForSync();
+  await expect(getTile(app, 'Today')).toContainText('1 drive ·');
+  await app.pressButton('Drives');
+  logger.setCarState(1, 'online');
+  await page.clock.fastForward(10000);
+  await expect(app.getText('2 drives shown')).toBeVisible();
+
+  await app.pressButton('Back');
+
+  await expect(getTile(app, 'Today')).toContainText('2 drives');
+});
+
 test('Today shows no 0 before a sync has read it', async ({
   app,
   startLogger,

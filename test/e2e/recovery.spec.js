@@ -1,5 +1,6 @@
 const { getTile } = require('./support/dashboard');
 const { expect, test } = require('./support/detailFixtures');
+const { holdRequests } = require('./support/holdRequests');
 const { countRequests } = require('./support/requestCounts');
 const { trackRequests } = require('./support/validScreen');
 
@@ -109,6 +110,35 @@ test('an open detail closes when its car leaves the server', async ({
   );
 
   await expect(app.getButton('Car')).toContainText('Comet');
+});
+
+test('a notice explains a damaged month until it is read again', async ({
+  app,
+  page,
+  startLogger,
+}) => {
+  const logger = await startLogger({ driveCount: 0, now: NOW });
+  logger.addDrive(1, { startAt: Date.UTC(2026, 1, 10, 12) });
+  await page.clock.install({ time: NOW });
+  await app.launchWithServer(logger);
+  await app.waitForSync();
+  const monthKey = Object.keys(await app.readStorage()).find(key =>
+    key.endsWith('/month/2026-02'),
+  );
+  await page.evaluate(
+    key => window.standIn.device.storage.setMany({ [key]: '{"version":1,"da' }),
+    monthKey,
+  );
+  const resumeRequests = holdRequests(logger);
+  const notice = app.getText(/^Part of the saved history was damaged/);
+
+  await page.reload();
+  await app.pressButton('Drives');
+  await expect(notice).toBeVisible();
+
+  resumeRequests();
+  await expect(app.getText('1 drive shown')).toBeVisible();
+  await expect(notice).toBeHidden();
 });
 
 test('clearing the cache during a sync ends with the whole history', async ({
