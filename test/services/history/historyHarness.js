@@ -1,4 +1,5 @@
 /* eslint-env jest */
+import { runInThisContext } from 'vm';
 import { sum } from 'd3-array';
 import { startLogger } from '../../../dev/logger/startLogger';
 import {
@@ -12,6 +13,14 @@ import { buildServer, createTestDevice } from '../../support/testDevice';
 export const NOW = Date.parse('2027-01-20T15:00:00Z');
 
 const openResources = [];
+// Jest copies process.env into its sandbox; only the real one changes the time zone.
+const realEnvironment = runInThisContext('process.env');
+const initialTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** Sets the device's time zone until the test ends. */
+export function setTimeZone(timeZone) {
+  realEnvironment.TZ = timeZone;
+}
 
 export const setClock = timestamp =>
   jest.spyOn(Date, 'now').mockReturnValue(timestamp);
@@ -25,6 +34,7 @@ beforeEach(() => {
   setClock(NOW);
 });
 afterEach(closeResources);
+afterEach(() => setTimeZone(initialTimeZone));
 
 export async function startTestLogger(options) {
   const logger = await startLogger({ driveCount: 300, now: NOW, ...options });

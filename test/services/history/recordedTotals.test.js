@@ -1,17 +1,16 @@
-import { runInThisContext } from 'vm';
 import { replayRecording, startHttpServer } from '../../support/httpServer';
 import matchApproximately from '../../support/matchApproximately';
 import { readRecording, truth } from '../../support/recordings';
 import { calculateAverageEfficiency } from '../../../src/analytics/totals';
-import { getLifetime, getSummary, openHistory } from './historyHarness';
-
-// Jest copies process.env into its sandbox; only the real one changes the time zone.
-const realEnvironment = runInThisContext('process.env');
-const initialTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+import {
+  getLifetime,
+  getSummary,
+  openHistory,
+  setTimeZone,
+} from './historyHarness';
 
 let server;
 afterEach(() => {
-  realEnvironment.TZ = initialTimeZone;
   server.close();
 });
 
@@ -82,7 +81,7 @@ describe.each(['km', 'mi'])('totals from the %s recordings', units => {
   test.each(Object.keys(truth.monthlyByStart))(
     'equal the stored months on a phone in %s',
     async timeZone => {
-      realEnvironment.TZ = timeZone;
+      setTimeZone(timeZone);
       expect(getSummary(await syncRecordedHistory(units)).months).toMatchObject(
         buildExpectedMonths(timeZone),
       );
@@ -91,9 +90,9 @@ describe.each(['km', 'mi'])('totals from the %s recordings', units => {
 });
 
 test('months follow the phone to another time zone', async () => {
-  realEnvironment.TZ = 'Europe/Berlin';
+  setTimeZone('Europe/Berlin');
   const history = await syncRecordedHistory('km');
-  realEnvironment.TZ = 'America/Los_Angeles';
+  setTimeZone('America/Los_Angeles');
   await history.sync();
   expect(getSummary(history).months).toMatchObject(
     buildExpectedMonths('America/Los_Angeles'),

@@ -176,6 +176,16 @@ describe('a later sync', () => {
     expect(getLifetime(history).driveCount).toBe(301);
   });
 
+  test('reads the old drives again after a re-import changed every id', async () => {
+    const { logger, history } = await createSyncedHistory();
+    for (const { id } of logger.getDrives(1)) {
+      logger.updateDrive(1, id, { id: id + 10000 });
+    }
+    await history.sync();
+    const { drives } = await readRows(history, { isCacheOnly: true });
+    expect(getIds(drives)).toEqual(getIds(listReadable(logger.getDrives(1))));
+  });
+
   test('picks up an edited old cost after a week', async () => {
     const { logger, history } = await createSyncedHistory();
     logger.updateCharge(1, logger.getCharges(1)[0].id, { cost: 999 });
@@ -207,6 +217,49 @@ describe('a later sync', () => {
     });
     await history.sync({ isFullRead: true });
     expect(history.state.getState().error.kind).toBe('endlessPaging');
+  });
+});
+
+describe('a full read whose older drives stall for 15 seconds', () => {
+  let logger;
+  let device;
+  let history;
+
+  beforeEach(async () => {
+    ({ logger, device, history } = await createSyncedHistory());
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ['Date', 'nextTick', 'setImmediate'],
+    });
+    logger.setInterceptor((request, response, next) =>
+      request.path.endsWith('/drives') && request.query.endDate
+        ? jest.advanceTimersByTime(15000)
+        : next(),
+    );
+    await history.sync({ isFullRead: true });
+    logger.setInterceptor(null);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('ends with a timeout', () => {
+    expect(history.state.getState()).toMatchObject({
+      isSyncing: false,
+      error: { kind: 'timeout' },
+    });
+  });
+
+  test('leaves every drive stored', async () => {
+    const relaunchedHistory = await openHistory(logger, device);
+    const { drives } = await readRows(relaunchedHistory, { isCacheOnly: true });
+    expect(getIds(drives)).toEqual(getIds(listReadable(logger.getDrives(1))));
+  });
+
+  test('is completed by the next sync', async () => {
+    logger.updateDrive(1, logger.getDrives(1)[0].id, { distanceKm: 999 });
+    await history.sync();
+    expect(history.state.getState().error).toBeNull();
+    expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
   });
 });
 
