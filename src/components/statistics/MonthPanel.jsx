@@ -40,7 +40,12 @@ export default function MonthPanel({ months, index, onSelect }) {
           onPress: () => onSelect(index + 1),
         }}
       >
-        <Typography role="heading" aria-live="polite" variant="subtitle">
+        <Typography
+          role="heading"
+          aria-live="polite"
+          variant="subtitle"
+          style={styles.heading}
+        >
           {isInRange(Date.now(), range)
             ? t('statistics.month.soFar', { month: monthName })
             : monthName}
@@ -83,4 +88,5 @@ export default function MonthPanel({ months, index, onSelect }) {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: 12, justifyContent: 'space-between' },
+  heading: { textAlign: 'center' },
 });
