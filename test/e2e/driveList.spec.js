@@ -242,3 +242,18 @@ test('narrowing the window keeps the open drive', async ({
   await expect(app.getByRole('heading', 'Drives')).toBeHidden();
   await expect(app.getByRole('heading', 'Home → Market')).toBeVisible();
 });
+
+test('an earlier server error is hidden while there is no network', async ({
+  page,
+  app,
+  startLogger,
+}) => {
+  const logger = await openDrives({ page, app, startLogger });
+  logger.configure({ fault: 'unauthorized' });
+  await app.pressButton('Refresh');
+  await expect(app.getText(/HTTP 401/)).toBeVisible();
+
+  await app.setSwitches({ isAirplaneMode: true });
+
+  await expect(app.getText(/HTTP 401/)).toBeHidden();
+});

@@ -10,6 +10,7 @@ import { getYDomain } from './lineGeometry';
 import LineReadout from './LineReadout';
 import LineScrubber from './LineScrubber';
 import SeriesLayer from './SeriesLayer';
+import { MAX_AXIS_FONT_SCALE } from './useChartLayout';
 import useLineModel from './useLineModel';
 
 /**
@@ -63,7 +64,12 @@ export default function LineChart({
         <LineCursor model={model} cursor={cursor} />
       </ChartFrame>
       {plot?.xAxis.unit ? (
-        <Typography variant="axis" color="muted" style={styles.xUnit}>
+        <Typography
+          variant="axis"
+          color="muted"
+          maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+          style={styles.xUnit}
+        >
           {plot.xAxis.unit}
         </Typography>
       ) : null}

@@ -142,6 +142,6 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 16,
   },
-  field: { flex: 1 },
+  field: { flex: 1, gap: 4 },
   outline: { borderRadius: 12 },
 });

@@ -5,11 +5,11 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { LIST_PANE_WIDTH } from '../../config/metrics';
 import { FormPresenceContext } from '../../hooks/useFormPresence';
 import useRefresh from '../../hooks/useRefresh';
-import EmptyMessage from '../common/EmptyMessage';
 import GlyphButton from '../common/GlyphButton';
 import PullToRefresh from '../layout/PullToRefresh';
 import TopBar from '../layout/TopBar';
 import CsvExportButton from '../logbook/CsvExportButton';
+import DetailPlaceholder from './DetailPlaceholder';
 import FilterBar from './FilterBar';
 import HistoryList from './HistoryList';
 
@@ -77,7 +77,7 @@ export default function HistoryBrowser({
               />
             </FormPresenceContext>
           ) : (
-            <EmptyMessage icon={icon} title={t(`history.${kind}.choose`)} />
+            <DetailPlaceholder kind={kind} icon={icon} filter={filter} />
           )}
         </View>
       )}

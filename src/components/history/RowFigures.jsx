@@ -36,7 +36,12 @@ export default function RowFigures({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 4,
+  },
   // Minimum widths line the figures up in columns from row to row.
   figure: { flexGrow: 1, minWidth: '21%' },
   trailingFigure: { flexGrow: 1, minWidth: '26%', textAlign: 'right' },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isNoResponseError } from '../../api/errorKinds';
+import useConnection from '../../hooks/useConnection';
 import useHistory from '../../hooks/useHistory';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import Notice from '../common/Notice';
@@ -10,6 +11,7 @@ import SyncProgress from './SyncProgress';
 export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
   const { t } = useTranslation();
   const history = useHistory();
+  const { hasNetwork } = useConnection();
   const {
     isSyncing,
     isRepairing,
@@ -19,9 +21,9 @@ export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
     unreadableCounts,
   } = useSyncStatus();
   const isReadingHistory = isSyncing && (hasPendingMonths || !isComplete);
+  const isOffline = !hasNetwork || isNoResponseError(error);
   // With a complete cache, the offline badge says all there is to say.
-  const isErrorShown =
-    !isReadingHistory && !(isComplete && isNoResponseError(error));
+  const isErrorShown = !isReadingHistory && !(isComplete && isOffline);
   const progressTitle = t(
     isComplete ? 'history.sync.checking' : 'history.sync.reading',
   );
