@@ -51,7 +51,7 @@ async function startControlledLogger({ port, driveCount, ...settings }) {
 
   const commands = {
     getState,
-    setSettings: changes => logger.configure(changes),
+    setSettings: changes => logger.updateSettings(changes),
     setCarState: ({ carId, state, chargeType }) =>
       logger.setCarState(carId, state, { chargeType }),
     setStatus: ({ carId, ...fields }) => logger.setStatus(carId, fields),

@@ -71,7 +71,7 @@ function createCarControls(database) {
 
 /**
  * Starts a stand-in TeslaMateApi server on loopback. Options other than the
- * named ones are settings (see settings.js), which `configure` can change later.
+ * named ones are settings (see settings.js), which `updateSettings` can change later.
  */
 async function startLogger({
   port = 0,
@@ -95,12 +95,12 @@ async function startLogger({
   const requests = [];
   const loginRequests = [];
 
-  function configure(changes) {
+  function updateSettings(changes) {
     const settings = mergeSettings(state.settings, changes);
     Object.assign(state, { settings, format: createFormat(settings) });
   }
 
-  configure(initialSettings);
+  updateSettings(initialSettings);
   const loginServer = await startServer(createLoginApp(loginRequests), 0);
   const loginUrl = `${loginServer.url}/cdn-cgi/access/login`;
   const app = createLoggerApp({ database, state, requests, loginUrl });
@@ -114,7 +114,7 @@ async function startLogger({
     url: server.url,
     requests,
     loginRequests,
-    configure,
+    updateSettings,
     getSettings: () => ({ ...state.settings }),
     setInterceptor(middleware) {
       state.interceptor = middleware;

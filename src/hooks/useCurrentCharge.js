@@ -26,7 +26,7 @@ export default function useCurrentCharge() {
       { signal },
     );
     if (!detail && queryClient.getQueryData(queryKey)?.detail) {
-      session.getHistory(car).sync();
+      session.getHistory(car).syncRows();
     }
     return {
       isSupported,

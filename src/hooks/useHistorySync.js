@@ -46,14 +46,14 @@ export default function useHistorySync(car) {
   // `today` is a dependency because a day's totals are unknown until a sync has read it.
   useEffect(() => {
     if (isActive && !connection.getState().error) {
-      history.sync();
+      history.syncRows();
     }
   }, [history, connection, isActive, today]);
 
   // A sync's own requests can set and clear `connectionError`. Syncing again would loop.
   useEffect(() => {
     if (canSync && !history.state.getState().isSyncing) {
-      history.sync();
+      history.syncRows();
     }
   }, [history, canSync]);
 
@@ -61,7 +61,7 @@ export default function useHistorySync(car) {
     if (!canSync || retryDelayMs === null) {
       return undefined;
     }
-    const timer = setTimeout(() => history.sync(), retryDelayMs);
+    const timer = setTimeout(() => history.syncRows(), retryDelayMs);
     return () => clearTimeout(timer);
   }, [history, canSync, retryDelayMs]);
 

@@ -15,7 +15,7 @@ export default function useRefresh({ isFullRead = false } = {}) {
           queryKey: getServerQueryKey(session),
           type: 'active',
         }),
-        car && session.getHistory(car).sync({ isFullRead }),
+        car && session.getHistory(car).syncRows({ isFullRead }),
       ]),
   });
   return { refresh: () => mutateAsync(), isRefreshing: isPending };

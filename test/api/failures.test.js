@@ -37,7 +37,7 @@ function createAuthorizedClient(authMethod, credentialChanges) {
 test.each(['none', 'basic', 'accessProxy', 'bearer', 'header'])(
   'auth method %s is accepted',
   async auth => {
-    logger.configure({ auth });
+    logger.updateSettings({ auth });
     expect((await createAuthorizedClient(auth).getCars()).cars).toHaveLength(1);
   },
 );
@@ -51,7 +51,7 @@ test('a Basic password is encoded as UTF-8', () => {
 });
 
 test('an error holds no credential', async () => {
-  logger.configure({ fault: 'connectionReset' });
+  logger.updateSettings({ fault: 'connectionReset' });
   const error = await createAuthorizedClient('bearer')
     .getCars()
     .catch(rejection => rejection);
@@ -71,7 +71,7 @@ test.each([
   ['teslaMateWeb', 'teslaMateWeb'],
   ['connectionReset', 'unreachable'],
 ])('fault %s is reported as %s', async (fault, kind) => {
-  logger.configure({ fault });
+  logger.updateSettings({ fault });
   await expect(createClient(logger.url).getCars()).rejects.toMatchObject({
     kind,
   });

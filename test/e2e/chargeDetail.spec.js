@@ -58,7 +58,7 @@ test('a read-only server links to the cost page of TeslaMate', async ({
   logger,
   page,
 }) => {
-  logger.configure({ teslaMateUrl: `${logger.url}/teslamate/` });
+  logger.updateSettings({ teslaMateUrl: `${logger.url}/teslamate/` });
   const charge = await openCharge({ app, detail, logger });
 
   const costPage = await openCostPage({ app, page });
@@ -75,7 +75,7 @@ test("the owner's TeslaMate address replaces the reported one", async ({
   logger,
   page,
 }) => {
-  logger.configure({ teslaMateUrl: logger.url });
+  logger.updateSettings({ teslaMateUrl: logger.url });
   const charge = await openCharge({ app, detail, logger });
   await (await openCostPage({ app, page })).close();
 

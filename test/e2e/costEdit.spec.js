@@ -18,7 +18,7 @@ async function saveCost(app, text) {
 }
 
 test.beforeEach(async ({ app, detail, logger }) => {
-  logger.configure({ costWrite: true });
+  logger.updateSettings({ costWrite: true });
   logger.addCharge(CAR_ID, { addedKwh: 40, cost: 12 });
   await app.launchWithServer(logger);
   await detail.openRow('Charges', 'Home');
@@ -80,7 +80,7 @@ test('a cost changed elsewhere is shown before it is replaced', async ({
 test('a failed write keeps the typed cost', async ({ app, logger }) => {
   await enterToken(app);
   await expect(app.getField(COST_LABEL)).toBeVisible();
-  logger.configure({ fault: 'databaseDown' });
+  logger.updateSettings({ fault: 'databaseDown' });
 
   await saveCost(app, '14');
 

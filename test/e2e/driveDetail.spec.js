@@ -156,7 +156,7 @@ test('a failed refresh keeps the cached detail on screen', async ({
   await detail.waitForCachedPoints('drives', drive);
   await app.waitForSync();
 
-  logger.configure({ fault: 'databaseDown' });
+  logger.updateSettings({ fault: 'databaseDown' });
   await page.goto('/');
   await detail.openRow('Drives', ROUTE_NAME);
 

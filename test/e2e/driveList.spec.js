@@ -191,7 +191,7 @@ test('a dead database is an error above the cached drives', async ({
     { page, app, startLogger },
     { driveCount: 20 },
   );
-  logger.configure({ fault: 'databaseDown' });
+  logger.updateSettings({ fault: 'databaseDown' });
   await app.pressButton('Refresh');
   await expect(
     app.getText('The server was reached, but failed'),
@@ -249,7 +249,7 @@ test('an earlier server error is hidden while there is no network', async ({
   startLogger,
 }) => {
   const logger = await openDrives({ page, app, startLogger });
-  logger.configure({ fault: 'unauthorized' });
+  logger.updateSettings({ fault: 'unauthorized' });
   await app.pressButton('Refresh');
   await expect(app.getText(/HTTP 401/)).toBeVisible();
 

@@ -114,7 +114,7 @@ test('the widget’s poll stops after a credential error', async ({
   await page.clock.install();
   const { garage } = await launchWithTwoServers({ app, startLogger });
   await app.pressButton('Settings');
-  garage.configure({ fault: 'unauthorized' });
+  garage.updateSettings({ fault: 'unauthorized' });
   await page.clock.fastForward(POLL_INTERVAL_MS);
   await expect(page.getByRole('alert')).toContainText('Authentication failed');
   const requestCount = countStatusRequests(garage);

@@ -146,6 +146,16 @@ test('a drive is compared with its route', async ({ app }) => {
   ).toContainText('−25 Wh/kmUsual 175 Wh/km');
 });
 
+test('a difference that rounds to zero has no sign', async ({ app }) => {
+  const newestCommute = logger.getDrives(1).at(-2);
+  logger.updateDrive(1, newestCommute.id, { energyKwh: 7.01 });
+  await app.pressButton('Refresh');
+  await openNewestCommute(app);
+  await expect(
+    app.getByRole('group', 'Compared with this route'),
+  ).toContainText(/[^+]0\.0 kWhUsual/);
+});
+
 test('a DC curve can be overlaid with another', async ({ app }) => {
   await app.pressButton('Charges');
   await app.pressButton(/^South Services/);

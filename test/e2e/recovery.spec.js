@@ -45,7 +45,7 @@ test('a status route that drops its connection causes no sync loop', async ({
   await app.launchWithServer(logger);
   await app.waitForSync();
   // The latency makes the lists answer after the status has failed.
-  logger.configure({ latencyMs: 50 });
+  logger.updateSettings({ latencyMs: 50 });
   logger.setInterceptor((request, response, next) =>
     request.path.endsWith('/status') ? request.socket.destroy() : next(),
   );

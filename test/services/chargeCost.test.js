@@ -78,7 +78,7 @@ describe('probeCostAccess', () => {
     async fault => {
       const { context, charge } = await connectToLogger({ fault });
       await expect(probeCostAccess(context, charge)).rejects.toThrow();
-      logger.configure({ fault: null });
+      logger.updateSettings({ fault: null });
 
       expect(await probeCostAccess(context, charge)).toEqual({
         access: 'needsToken',

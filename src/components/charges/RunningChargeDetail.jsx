@@ -60,7 +60,10 @@ export default function RunningChargeDetail({ row: openedRow, hasBackButton }) {
           title={t('details.charge.ended.title')}
           message={t('details.charge.ended.message')}
           actions={[
-            { label: t('details.checkAgain'), onPress: () => history.sync() },
+            {
+              label: t('details.checkAgain'),
+              onPress: () => history.syncRows(),
+            },
           ]}
         />
       )}

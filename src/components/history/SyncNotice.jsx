@@ -34,7 +34,7 @@ export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
   return (
     <>
       {isErrorShown && (
-        <ServerErrorNotice error={error} onRetry={history.sync} />
+        <ServerErrorNotice error={error} onRetry={history.syncRows} />
       )}
       {isReadingHistory && (
         <Notice title={progressTitle} message={!isComplete && partialMessage}>

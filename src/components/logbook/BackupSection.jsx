@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import useShareFile from '../../hooks/useShareFile';
-import useWidgetCarOptions from '../../hooks/useWidgetCarOptions';
+import useKnownCars from '../../hooks/useKnownCars';
 import { buildBackupFile, listBackupCars } from '../../services/logbook/backup';
 import { selectAllLogbooks } from '../../store/slices/logbookSlice';
 import { selectServers } from '../../store/slices/serversSlice';
@@ -17,7 +17,7 @@ import RestoreDialog from './RestoreDialog';
 export default function BackupSection() {
   const { t } = useTranslation();
   const share = useShareFile();
-  const knownCars = useWidgetCarOptions();
+  const knownCars = useKnownCars();
   const servers = useSelector(selectServers);
   const logbooks = useSelector(selectAllLogbooks);
   const backupCars = listBackupCars({ servers, logbooks, knownCars });

@@ -4,7 +4,7 @@ import { sumEstimates } from '../../analytics/costEstimates';
 import { getKnownCost, sumCharges } from '../../analytics/totals';
 import Figure from '../common/Figure';
 import MetricPanel from '../common/MetricPanel';
-import Columns from '../statistics/Columns';
+import Columns from '../layout/Columns';
 
 /** Recorded and estimated costs side by side, never added together. */
 function CostTotals({ charges, prices }) {

@@ -1,25 +1,28 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useFormatter from '../../hooks/useFormatter';
 import useHistoryRows from '../../hooks/useHistoryRows';
 import { getPlaceName } from '../../i18n/labels';
-import ActionButton from '../common/ActionButton';
+import useVisibleItems from '../../hooks/useVisibleItems';
+import ShowMoreButton from '../common/ShowMoreButton';
 import ErrorNotice from '../common/ErrorNotice';
 import PanelSkeleton from '../common/PanelSkeleton';
 import PromptDialog from '../common/PromptDialog';
-import ListEntry from '../statistics/ListEntry';
+import ListEntry from '../common/ListEntry';
 
-const PAGE_SIZE = 25;
+const INITIAL_COUNT = 25;
 
 /** Lists the DC charges other than `charge`, newest first. */
 export default function CurvePickerDialog({ charge, onSelect, onDismiss }) {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatter();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const rowsQuery = useHistoryRows({ kinds: ['charges'], isCacheOnly: true });
   const candidates = rowsQuery.data?.charges.filter(
     ({ type, startAt }) => type === 'DC' && startAt !== charge.startAt,
+  );
+  const { visibleItems, showMore } = useVisibleItems(
+    candidates ?? [],
+    INITIAL_COUNT,
   );
 
   return (
@@ -31,7 +34,7 @@ export default function CurvePickerDialog({ charge, onSelect, onDismiss }) {
       {rowsQuery.isPending && <PanelSkeleton count={3} height={56} />}
       <ErrorNotice error={rowsQuery.error} onRetry={rowsQuery.refetch} />
       <View>
-        {candidates?.slice(0, visibleCount).map(candidate => (
+        {visibleItems.map(candidate => (
           <ListEntry
             key={candidate.id}
             title={getPlaceName(t, candidate.address)}
@@ -42,13 +45,7 @@ export default function CurvePickerDialog({ charge, onSelect, onDismiss }) {
           />
         ))}
       </View>
-      {visibleCount < candidates?.length && (
-        <ActionButton
-          mode="text"
-          label={t('statistics.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <ShowMoreButton onPress={showMore} />
     </PromptDialog>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import useFormatter from '../../hooks/useFormatter';
 import Pill from '../common/Pill';
 import CalendarModal from '../history/CalendarModal';
-import Stepper from '../statistics/Stepper';
+import Stepper from '../common/Stepper';
 
 /** `onSelect` receives a timestamp within the chosen day. */
 export default function DayPicker({ dayRange, onSelect }) {

@@ -16,7 +16,7 @@ import EmptyMessage from '../common/EmptyMessage';
 import Panel from '../common/Panel';
 import FigureGrid from '../details/FigureGrid';
 import MissingDatesNotice from '../history/MissingDatesNotice';
-import Columns from '../statistics/Columns';
+import Columns from '../layout/Columns';
 import EventList from './EventList';
 
 export default function DayTimeline({ rows, dayRange, onSelectDay }) {

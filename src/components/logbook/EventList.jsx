@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChargeRow from '../charges/ChargeRow';
-import ActionButton from '../common/ActionButton';
+import useVisibleItems from '../../hooks/useVisibleItems';
+import ShowMoreButton from '../common/ShowMoreButton';
 import DriveRow from '../drives/DriveRow';
 import StopRow from './StopRow';
-
-const PAGE_SIZE = 50;
 
 /** The result of buildTimeline, leading to each drive's and charge's detail. */
 export default function EventList({ events }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleItems, showMore } = useVisibleItems(events);
 
   function renderEvent(event) {
     if (event.kind === 'stop') {
@@ -35,7 +33,7 @@ export default function EventList({ events }) {
   return (
     <View>
       <View role="list" aria-label={t('logbook.timeline.title')}>
-        {events.slice(0, visibleCount).map((event, index) => (
+        {visibleItems.map((event, index) => (
           <View
             key={`${event.kind}/${event.from}`}
             role="listitem"
@@ -45,13 +43,7 @@ export default function EventList({ events }) {
           </View>
         ))}
       </View>
-      {visibleCount < events.length && (
-        <ActionButton
-          mode="text"
-          label={t('statistics.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <ShowMoreButton onPress={showMore} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ import ActionButton from '../common/ActionButton';
 import FormDialog from '../common/FormDialog';
 import FormField from '../common/FormField';
 import SwitchRow from '../settings/SwitchRow';
-import Columns from '../statistics/Columns';
+import Columns from '../layout/Columns';
 
 export default function PriceDialog({ address, onClose }) {
   const { t } = useTranslation();

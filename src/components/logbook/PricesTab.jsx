@@ -6,10 +6,10 @@ import useHistoryRows from '../../hooks/useHistoryRows';
 import useLogbook from '../../hooks/useLogbook';
 import EmptyMessage from '../common/EmptyMessage';
 import MissingDatesNotice from '../history/MissingDatesNotice';
-import Columns from '../statistics/Columns';
-import ListPanel from '../statistics/ListPanel';
+import Columns from '../layout/Columns';
+import ListPanel from '../common/ListPanel';
 import MethodNote from '../statistics/MethodNote';
-import QueryFallback from '../statistics/QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 import CostTotals from './CostTotals';
 import PriceDialog from './PriceDialog';
 

@@ -8,7 +8,7 @@ import Figure from '../common/Figure';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';
 import FigureGrid from '../details/FigureGrid';
-import QueryFallback from '../statistics/QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 
 const QUANTITY_KINDS = {
   efficiencyWhKm: 'efficiency',
@@ -38,13 +38,16 @@ export default function RouteComparisonPanel({ drive }) {
     )
     .map(([field, kind]) => {
       const difference = drive[field] - comparison.medians[field];
+      const isAboveUsual =
+        difference > 0 &&
+        formatQuantity(kind, difference) !== formatQuantity(kind, 0);
       return {
         label: t('logbook.compare.usual', {
           value: formatQuantity(kind, comparison.medians[field]),
         }),
         element: (
           <Typography variant="title">
-            {difference > 0 && '+'}
+            {isAboveUsual && '+'}
             <Figure variant="title" kind={kind} value={difference} />
           </Typography>
         ),

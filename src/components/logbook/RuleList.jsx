@@ -5,9 +5,9 @@ import useHistoryRows from '../../hooks/useHistoryRows';
 import useLogbook from '../../hooks/useLogbook';
 import { getRouteName } from '../../i18n/labels';
 import Notice from '../common/Notice';
-import ListPanel from '../statistics/ListPanel';
+import ListPanel from '../common/ListPanel';
 import MethodNote from '../statistics/MethodNote';
-import QueryFallback from '../statistics/QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 import RuleDialog from './RuleDialog';
 
 export default function RuleList() {

@@ -12,9 +12,9 @@ import Panel from '../common/Panel';
 import PillGroup from '../common/PillGroup';
 import Typography from '../common/Typography';
 import MissingDatesNotice from '../history/MissingDatesNotice';
-import ListPanel from '../statistics/ListPanel';
-import QueryFallback from '../statistics/QueryFallback';
-import Stepper from '../statistics/Stepper';
+import ListPanel from '../common/ListPanel';
+import QueryFallback from '../common/QueryFallback';
+import Stepper from '../common/Stepper';
 
 const PERIOD_DATE_STYLES = { month: 'monthYear', year: 'year' };
 

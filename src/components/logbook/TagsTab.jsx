@@ -1,4 +1,4 @@
-import Columns from '../statistics/Columns';
+import Columns from '../layout/Columns';
 import RuleList from './RuleList';
 import TagTotals from './TagTotals';
 

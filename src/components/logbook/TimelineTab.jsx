@@ -2,7 +2,7 @@ import { useState } from 'react';
 import useHistoryRows from '../../hooks/useHistoryRows';
 import { getCalendarRange } from '../../utils/calendar';
 import { DAY_MS } from '../../utils/time';
-import QueryFallback from '../statistics/QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 import DayPicker from './DayPicker';
 import DayTimeline from './DayTimeline';
 

@@ -5,12 +5,13 @@ import { buildTimeline } from '../../analytics/timeline';
 import {
   calculateAverageEfficiency,
   getKnownCost,
+  getKnownDriveEnergy,
 } from '../../analytics/totals';
 import EmptyMessage from '../common/EmptyMessage';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';
 import FigureGrid from '../details/FigureGrid';
-import Columns from '../statistics/Columns';
+import Columns from '../layout/Columns';
 import EstimateNote from './EstimateNote';
 import EventList from './EventList';
 import TripMap from './TripMap';
@@ -35,11 +36,7 @@ export default function TripDetail({ trip, rows, title }) {
     ['distance', 'longDistance', totals.distanceKm],
     ['drivingTime', 'duration', totals.driveMin],
     ['chargingTime', 'duration', totals.chargeMin],
-    [
-      'energy',
-      'energy',
-      totals.driveKwhDistanceKm > 0 ? totals.driveKwh : null,
-    ],
+    ['energy', 'energy', getKnownDriveEnergy(totals)],
     ['efficiency', 'efficiency', calculateAverageEfficiency(totals)],
     ['cost', 'money', getKnownCost(totals)],
   ].map(([name, kind, value]) => ({

@@ -12,10 +12,10 @@ import useRoadTrips from '../../hooks/useRoadTrips';
 import { getRouteName } from '../../i18n/labels';
 import EmptyMessage from '../common/EmptyMessage';
 import MissingDatesNotice from '../history/MissingDatesNotice';
-import Columns from '../statistics/Columns';
-import ListPanel from '../statistics/ListPanel';
+import Columns from '../layout/Columns';
+import ListPanel from '../common/ListPanel';
 import MethodNote from '../statistics/MethodNote';
-import QueryFallback from '../statistics/QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 import NewTripButton from './NewTripButton';
 
 export default function TripsTab() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import useWidgetCarOptions from '../../hooks/useWidgetCarOptions';
+import useKnownCars from '../../hooks/useKnownCars';
 import { getCarName } from '../../i18n/labels';
 import { selectServers } from '../../store/slices/serversSlice';
 import {
@@ -16,7 +16,7 @@ export default function WidgetCarPicker() {
   const dispatch = useDispatch();
   const widgetCar = useSelector(selectWidgetCar);
   const hasSeveralServers = useSelector(selectServers).length > 1;
-  const options = useWidgetCarOptions();
+  const options = useKnownCars();
   const selectedIndex = options.findIndex(
     ({ server, car }) =>
       server.id === widgetCar?.serverId && car.id === widgetCar.id,

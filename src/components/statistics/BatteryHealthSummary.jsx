@@ -10,7 +10,7 @@ import Figure from '../common/Figure';
 import Notice from '../common/Notice';
 import CapacityDialog from './CapacityDialog';
 import InsightHeadline from './InsightHeadline';
-import QueryFallback from './QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 import RefreshErrorNotice from './RefreshErrorNotice';
 import { INSIGHTS } from './insightTable';
 

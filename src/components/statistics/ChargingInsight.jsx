@@ -8,9 +8,9 @@ import {
 import useFormatter from '../../hooks/useFormatter';
 import { getPlaceName } from '../../i18n/labels';
 import ChargingHeadline from './ChargingHeadline';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import InsufficientData from './InsufficientData';
-import ListPanel from './ListPanel';
+import ListPanel from '../common/ListPanel';
 import MethodNote from './MethodNote';
 
 export default function ChargingInsight({ charges, lifetime }) {

@@ -4,9 +4,9 @@ import useFormatter from '../../hooks/useFormatter';
 import BarChart from '../charts/BarChart';
 import ChartPanel from '../charts/ChartPanel';
 import Figure from '../common/Figure';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import InsightHeadline from './InsightHeadline';
-import ListPanel from './ListPanel';
+import ListPanel from '../common/ListPanel';
 import PartialLabel from './PartialLabel';
 
 const FACTOR_ICONS = { temperature: 'thermometer', speed: 'speedometer' };

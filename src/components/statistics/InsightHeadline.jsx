@@ -3,7 +3,7 @@ import { useTheme } from 'react-native-paper';
 import Figure from '../common/Figure';
 import MetricPanel from '../common/MetricPanel';
 import Typography from '../common/Typography';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 
 /** An insight's main figure as children, above `facts`, each `{ label, kind, value }`. */
 export default function InsightHeadline({

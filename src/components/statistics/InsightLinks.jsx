@@ -7,7 +7,7 @@ import useBatteryHealth from '../../hooks/useBatteryHealth';
 import useFormatter from '../../hooks/useFormatter';
 import useNewCapacity from '../../hooks/useNewCapacity';
 import LinkRow from '../common/LinkRow';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import { INSIGHTS } from './insightTable';
 
 function InsightLinks() {

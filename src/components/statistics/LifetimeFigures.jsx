@@ -4,7 +4,7 @@ import { getMetricValue } from '../../analytics/monthlyTotals';
 import Figure from '../common/Figure';
 import MetricPanel from '../common/MetricPanel';
 import EstimateNote from '../logbook/EstimateNote';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import PartialLabel from './PartialLabel';
 import { METRICS } from './metricTable';
 

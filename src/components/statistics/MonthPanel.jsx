@@ -9,10 +9,10 @@ import ActionButton from '../common/ActionButton';
 import Panel from '../common/Panel';
 import Typography from '../common/Typography';
 import EstimateNote from '../logbook/EstimateNote';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import MonthComparisonRow from './MonthComparisonRow';
 import PartialLabel from './PartialLabel';
-import Stepper from './Stepper';
+import Stepper from '../common/Stepper';
 import { METRICS } from './metricTable';
 
 /** The figures of `months[index]`, leading to its drives and charges. */

@@ -9,7 +9,7 @@ import BarChart from '../charts/BarChart';
 import ChartPanel from '../charts/ChartPanel';
 import PillGroup from '../common/PillGroup';
 import Typography from '../common/Typography';
-import Stepper from './Stepper';
+import Stepper from '../common/Stepper';
 import buildMonthBar from './buildMonthBar';
 import { METRICS } from './metricTable';
 

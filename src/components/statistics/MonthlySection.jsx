@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { fillEmptyMonths } from '../../analytics/monthlyTotals';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import MonthPanel from './MonthPanel';
 import MonthlyChart from './MonthlyChart';
 

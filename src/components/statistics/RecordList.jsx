@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useFormatter from '../../hooks/useFormatter';
 import { getRouteName } from '../../i18n/labels';
 import { getCalendarRange } from '../../utils/calendar';
-import ListPanel from './ListPanel';
+import ListPanel from '../common/ListPanel';
 
 /** The record drives of findDriveRecords and the biggest day, each leading to its drives. */
 export default function RecordList({ records, biggestDay }) {

@@ -10,13 +10,13 @@ import {
 import useDayTotals from '../../hooks/useDayTotals';
 import useFormatter from '../../hooks/useFormatter';
 import Figure from '../common/Figure';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import InsightHeadline from './InsightHeadline';
 import InsufficientData from './InsufficientData';
-import ListPanel from './ListPanel';
+import ListPanel from '../common/ListPanel';
 import MethodNote from './MethodNote';
 import PartialLabel from './PartialLabel';
-import QueryFallback from './QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 import RecordList from './RecordList';
 
 export default function RecordsInsight({ rows }) {

@@ -1,6 +1,6 @@
 import useInsightRows from '../../hooks/useInsightRows';
 import OlderDrivesNotice from './OlderDrivesNotice';
-import QueryFallback from './QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 import StatisticsPage from './StatisticsPage';
 
 /** The page of an insight over drive rows. `Content` receives the result of readRows as `rows`. */

@@ -7,10 +7,10 @@ import {
 } from '../../analytics/softwareVersions';
 import useFormatter from '../../hooks/useFormatter';
 import Typography from '../common/Typography';
-import Columns from './Columns';
+import Columns from '../layout/Columns';
 import InsightHeadline from './InsightHeadline';
 import InsufficientData from './InsufficientData';
-import ListPanel from './ListPanel';
+import ListPanel from '../common/ListPanel';
 import MethodNote from './MethodNote';
 import VersionChart from './VersionChart';
 import { INSIGHTS } from './insightTable';

@@ -8,7 +8,7 @@ import ChartPanel from '../charts/ChartPanel';
 import LineChart from '../charts/LineChart';
 import PillGroup from '../common/PillGroup';
 import Typography from '../common/Typography';
-import QueryFallback from './QueryFallback';
+import QueryFallback from '../common/QueryFallback';
 
 const PERIODS = ['month', 'year', 'all'];
 

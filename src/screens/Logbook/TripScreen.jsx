@@ -4,7 +4,7 @@ import { buildTrip, findTripName } from '../../analytics/roadTrips';
 import MissingDatesNotice from '../../components/history/MissingDatesNotice';
 import TripDetail from '../../components/logbook/TripDetail';
 import TripToolbar from '../../components/logbook/TripToolbar';
-import QueryFallback from '../../components/statistics/QueryFallback';
+import QueryFallback from '../../components/common/QueryFallback';
 import StatisticsPage from '../../components/statistics/StatisticsPage';
 import useHistoryRows from '../../hooks/useHistoryRows';
 import useLogbook from '../../hooks/useLogbook';

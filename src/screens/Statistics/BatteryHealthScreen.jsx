@@ -8,11 +8,11 @@ import {
 } from '../../analytics/batteryHealth';
 import Panel from '../../components/common/Panel';
 import BatteryHealthSummary from '../../components/statistics/BatteryHealthSummary';
-import Columns from '../../components/statistics/Columns';
+import Columns from '../../components/layout/Columns';
 import FullRangeChart from '../../components/statistics/FullRangeChart';
 import InsufficientData from '../../components/statistics/InsufficientData';
 import MethodNote from '../../components/statistics/MethodNote';
-import QueryFallback from '../../components/statistics/QueryFallback';
+import QueryFallback from '../../components/common/QueryFallback';
 import StatisticsPage from '../../components/statistics/StatisticsPage';
 import useFormatter from '../../hooks/useFormatter';
 import useHistoryRows from '../../hooks/useHistoryRows';

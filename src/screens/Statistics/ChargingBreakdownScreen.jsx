@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ChargingInsight from '../../components/statistics/ChargingInsight';
-import QueryFallback from '../../components/statistics/QueryFallback';
+import QueryFallback from '../../components/common/QueryFallback';
 import StatisticsPage from '../../components/statistics/StatisticsPage';
 import useHistoryRows from '../../hooks/useHistoryRows';
 import useHistorySummary from '../../hooks/useHistorySummary';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import QueryFallback from '../../components/statistics/QueryFallback';
+import QueryFallback from '../../components/common/QueryFallback';
 import RefreshErrorNotice from '../../components/statistics/RefreshErrorNotice';
 import SoftwareInsight from '../../components/statistics/SoftwareInsight';
 import StatisticsPage from '../../components/statistics/StatisticsPage';

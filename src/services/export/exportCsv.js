@@ -14,7 +14,7 @@ const READ_FRACTION = 0.7;
 /** Syncs if it can. Resolves with the part of `range` in which the server may hold newer rows, or null. */
 async function syncNewestRows(history, { range = {}, isOffline }) {
   if (!isOffline) {
-    await history.sync();
+    await history.syncRows();
   }
   const { error, index } = history.state.getState();
   const syncedAt = index && getCurrentAsOf(index);

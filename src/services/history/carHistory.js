@@ -83,7 +83,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
    * Never rejects: a failure becomes `state.error`. Calls made during a sync
    * share one follow-up sync, since the running one may have missed their rows.
    */
-  function sync({ isFullRead = false } = {}) {
+  function syncRows({ isFullRead = false } = {}) {
     if (!queuedSync) {
       const request = { isFullRead };
       request.promise = enqueue(() => {
@@ -100,7 +100,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
   /** Syncs when `marker` differs from the previous one: a drive or charge may have ended. */
   function reportActivity(marker) {
     if (activityMarker !== null && marker !== activityMarker) {
-      sync();
+      syncRows();
     }
     activityMarker = marker;
   }
@@ -108,7 +108,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
   function repairCache() {
     if (!state.getState().isRepairing) {
       state.setState({ isRepairing: true });
-      sync();
+      syncRows();
     }
   }
 
@@ -138,7 +138,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
   return {
     state,
     viewState: createViewState(state),
-    sync,
+    syncRows,
     reportActivity,
     readDayTotals,
     iterateMonths: createMonthIterator({

@@ -47,7 +47,7 @@ beforeEach(async () => {
 });
 
 test('the route is absent while costWrite is off', async () => {
-  logger.configure({ costWrite: false });
+  logger.updateSettings({ costWrite: false });
   expect(await sendRequest()).toMatchObject({
     status: 404,
     code: 'PAGE_NOT_FOUND',
@@ -125,6 +125,6 @@ test('an open charge cannot be priced', async () => {
 });
 
 test('a write answers 503 while the database is down', async () => {
-  logger.configure({ fault: 'databaseDown' });
+  logger.updateSettings({ fault: 'databaseDown' });
   expect((await writeCost()).status).toBe(503);
 });

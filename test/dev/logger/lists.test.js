@@ -123,7 +123,7 @@ test('an update reaches a row that was already served', async () => {
 test('a change of units reaches a row that was already served', async () => {
   const logger = await startWithOneDrive();
   await logger.fetchData('/cars/1/drives');
-  logger.configure({ lengthUnit: 'mi' });
+  logger.updateSettings({ lengthUnit: 'mi' });
   expect((await logger.fetchData('/cars/1/drives')).drives[0].speed_max).toBe(
     52,
   );

@@ -30,7 +30,7 @@ test("a parked car's status is byte-identical between polls", async () => {
 });
 
 test("overrides are given in SI and served in the server's units", async () => {
-  logger.configure({ lengthUnit: 'mi', pressureUnit: 'psi' });
+  logger.updateSettings({ lengthUnit: 'mi', pressureUnit: 'psi' });
   logger.setStatus(1, {
     batteryLevel: 61,
     ratedRangeKm: 100,

@@ -117,14 +117,14 @@ test('replies have no CORS or cache headers', async () => {
 test('latency and modelled cost leave the reply unchanged', async () => {
   const logger = await startTestLogger();
   const expected = await logger.fetchBody('/cars/1/drives');
-  logger.configure({ latencyMs: 5, modelCost: true });
+  logger.updateSettings({ latencyMs: 5, modelCost: true });
   expect(await logger.fetchBody('/cars/1/drives')).toEqual(expected);
 });
 
 test.each([{ fault: 'slow' }, { unit: 'mi' }])(
-  'configure refuses %j',
+  'updateSettings refuses %j',
   async changes => {
     const logger = await startTestLogger();
-    expect(() => logger.configure(changes)).toThrow('expected one of');
+    expect(() => logger.updateSettings(changes)).toThrow('expected one of');
   },
 );

@@ -37,7 +37,7 @@ test('a same-origin redirect is followed with its headers', async () => {
 });
 
 test('a redirect to another origin is returned, not followed', async () => {
-  logger.configure({ fault: 'loginRedirect' });
+  logger.updateSettings({ fault: 'loginRedirect' });
   const response = await postToRelay('/api/v1/cars');
   expect(response.headers['relay-status']).toBe('302');
   expect(logger.loginRequests).toEqual([]);

@@ -124,7 +124,7 @@ test('the time since an interrupted first sync is reported missing when offline'
       ? response.sendStatus(502)
       : next(),
   );
-  await history.sync();
+  await history.syncRows();
   const filter = { range: { from: NOW - DAY_MS } };
   expect(await runExport(history, { isOffline: true, filter })).toMatchObject({
     isComplete: false,

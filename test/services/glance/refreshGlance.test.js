@@ -48,7 +48,7 @@ test.each(['unauthorized', 'brokerDown', 'connectionReset'])(
   async fault => {
     await refreshWithAppClosed();
     const expected = app.getExtensions();
-    logger.configure({ fault });
+    logger.updateSettings({ fault });
     await refreshWithAppClosed();
     expect(app.getExtensions()).toEqual(expected);
   },

@@ -38,7 +38,7 @@ describe.each([
       }),
     );
     history = await openHistory(logger);
-    await history.sync();
+    await history.syncRows();
   });
 
   test('totals the drives between its local midnights', async () => {

@@ -33,7 +33,7 @@ async function readAllPages(history, filter = {}) {
 
 async function findCachedRow(history, kind, id) {
   // Background writes are queued ahead of this sync's own.
-  await history.sync();
+  await history.syncRows();
   return (await readRows(history))[kind].find(row => row.id === id);
 }
 
@@ -78,7 +78,7 @@ describe('pages', () => {
   test('match a place whatever its case and spacing', async () => {
     const { logger, history } = await createSyncedHistory();
     const drive = logger.addDrive(1, { endAddress: 'Zürich Hauptbahnhof' });
-    await history.sync();
+    await history.syncRows();
     const [page] = await readAllPages(history, { place: '  ZURICH  haupt' });
     expect(getIds(page.rows)).toEqual([drive.id]);
   });
@@ -86,7 +86,7 @@ describe('pages', () => {
 
 test('offline, a read names the dates of the evicted drives', async () => {
   const { logger, history } = await createSyncedHistory({ driveCount: 6000 });
-  logger.configure({ fault: 'connectionReset' });
+  logger.updateSettings({ fault: 'connectionReset' });
   const { drives, missingRanges } = await readRows(history);
   const getMonthStart = row =>
     Date.parse(new Date(row.startAt).toISOString().slice(0, 7));
@@ -127,8 +127,8 @@ describe('details', () => {
       addedKwh: 14,
       type: 'DC',
     });
-    await history.sync();
-    await history.sync({ isFullRead: true });
+    await history.syncRows();
+    await history.syncRows({ isFullRead: true });
     expect((await findCachedRow(history, 'charges', id)).type).toBe('DC');
     expect(
       logger.requests.filter(request => request.url.endsWith(`/charges/${id}`)),

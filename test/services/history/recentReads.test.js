@@ -19,7 +19,7 @@ const EMPTY_DAY = getRecentDaysRange(1, NOW + DAY_MS);
 
 async function syncAndReadEmptyDay(history) {
   setClock(EMPTY_DAY.to - MINUTE_MS);
-  await history.sync();
+  await history.syncRows();
   return (await readDays(history, EMPTY_DAY))[0];
 }
 
@@ -80,7 +80,7 @@ test('use since a charge counts the later drives, across a month boundary', asyn
   logger.addDrive(1, { startAt: Date.UTC(2026, 11, 30), distanceKm: 10 });
   logger.addDrive(1, { startAt: Date.UTC(2027, 0, 2), distanceKm: 5 });
   const history = await openHistory(logger);
-  await history.sync();
+  await history.syncRows();
   const { totals } = await readUseSinceCharge(history, { range: SEARCH_RANGE });
   expect(totals.distanceKm).toBeCloseTo(15);
 });

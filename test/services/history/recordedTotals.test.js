@@ -32,7 +32,7 @@ async function syncRecordedHistory(units) {
     );
   });
   const history = await openHistory(server);
-  await history.sync();
+  await history.syncRows();
   return history;
 }
 
@@ -93,7 +93,7 @@ test('months follow the phone to another time zone', async () => {
   setTimeZone('Europe/Berlin');
   const history = await syncRecordedHistory('km');
   setTimeZone('America/Los_Angeles');
-  await history.sync();
+  await history.syncRows();
   expect(getSummary(history).months).toMatchObject(
     buildExpectedMonths('America/Los_Angeles'),
   );

@@ -60,7 +60,7 @@ const FAULTS = {
   reorderResponse: ({ next }) => setTimeout(next, 30),
   stallUntilAppCloses: ({ runtime }) => setTimeout(runtime.close, 30),
   stopDatabase({ logger, next }) {
-    logger.configure({ fault: 'databaseDown' });
+    logger.updateSettings({ fault: 'databaseDown' });
     next();
   },
   killAtNextWrite({ runtime, next }) {
@@ -109,7 +109,7 @@ const scenarioArbitrary = fc.record({
 
 async function launchApp(logger, device) {
   logger.setInterceptor(null);
-  logger.configure({ fault: null });
+  logger.updateSettings({ fault: null });
   device.storage.beforeWrite = () => {};
   const runtime = await createRuntime(device);
   runtime.store.dispatch(putServer(buildServer(logger.url)));
@@ -138,7 +138,7 @@ async function runFaultyLaunch(
       next();
     }
   });
-  await history.sync({ isFullRead });
+  await history.syncRows({ isFullRead });
   logger.setInterceptor(null);
   await faultResult;
   await runtime.close();
@@ -204,11 +204,11 @@ test.each(Array.from({ length: SEED_COUNT }, (_, seed) => seed))(
     expect(keysAfterDeletion).toEqual([]);
 
     const { runtime, history } = await launchApp(logger, device);
-    await history.sync({ isFullRead: true });
+    await history.syncRows({ isFullRead: true });
     await expectReadableRowsToMatch(history, logger);
     if (history.state.getState().index.gaps.length > 0) {
       repairRows(logger);
-      await history.sync({ isFullRead: true });
+      await history.syncRows({ isFullRead: true });
     }
     await runtime.close();
     expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));

@@ -19,7 +19,7 @@ async function syncWithUnreadableDrives(selectDrives, options) {
     logger.updateDrive(1, drive.id, UNREADABLE),
   );
   const history = await openHistory(logger);
-  await history.sync();
+  await history.syncRows();
   return { logger, history, expectedCount: unreadableDrives.length };
 }
 
@@ -75,7 +75,7 @@ test('one unreadable charge does not hide the others', async () => {
   const logger = await startTestLogger();
   logger.updateCharge(1, logger.getCharges(1)[3].id, UNREADABLE);
   const history = await openHistory(logger);
-  await history.sync();
+  await history.syncRows();
   expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
   expect(getUnreadable(history)).toEqual({ drives: 0, charges: 1 });
 });
@@ -85,7 +85,7 @@ test.each([300, 6000])(
   async driveCount => {
     const { logger, history } = await createSyncedHistory({ driveCount });
     logger.updateDrive(1, logger.getDrives(1)[10].id, UNREADABLE);
-    await history.sync({ isFullRead: true });
+    await history.syncRows({ isFullRead: true });
     expect(getLifetime(history).driveCount).toBe(driveCount);
   },
 );
@@ -95,7 +95,7 @@ test('a repaired drive is no longer reported after a full read', async () => {
     drives[10],
   ]);
   logger.updateDrive(1, logger.getDrives(1)[10].id, { isUnreadable: false });
-  await history.sync({ isFullRead: true });
+  await history.syncRows({ isFullRead: true });
   expect(getUnreadable(history).drives).toBe(0);
 });
 
@@ -115,11 +115,11 @@ test('a database that stops during the split is an error, not more unreadable ro
   logger.updateDrive(1, logger.getDrives(1).at(-3).id, UNREADABLE);
   logger.setInterceptor((request, response, next) => {
     if (request.url.includes('show=80')) {
-      logger.configure({ fault: 'databaseDown' });
+      logger.updateSettings({ fault: 'databaseDown' });
     }
     next();
   });
-  await history.sync();
+  await history.syncRows();
   expect(history.state.getState().error.kind).toBe('serverError');
   expect(getUnreadable(history).drives).toBe(0);
 });
@@ -129,7 +129,7 @@ test('a deleted drive beside an unreadable one is dropped', async () => {
   const [unreadableDrive, deletedDrive] = logger.getDrives(1).slice(10);
   logger.updateDrive(1, unreadableDrive.id, UNREADABLE);
   logger.removeDrive(1, deletedDrive.id);
-  await history.sync({ isFullRead: true });
+  await history.syncRows({ isFullRead: true });
   expect(getLifetime(history).driveCount).toBe(299);
 });
 
@@ -154,7 +154,7 @@ describe('in a month whose drives are evicted', () => {
     const [unreadableDrive, deletedDrive] = selectEvictedDrives(logger);
     logger.updateDrive(1, unreadableDrive.id, UNREADABLE);
     logger.removeDrive(1, deletedDrive.id);
-    await history.sync({ isFullRead: true });
+    await history.syncRows({ isFullRead: true });
     expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
   });
 
@@ -163,9 +163,9 @@ describe('in a month whose drives are evicted', () => {
     const [unreadableDrive, deletedDrive] = selectEvictedDrives(logger);
     logger.updateDrive(1, unreadableDrive.id, UNREADABLE);
     const history = await openHistory(logger);
-    await history.sync();
+    await history.syncRows();
     logger.removeDrive(1, deletedDrive.id);
-    await history.sync({ isFullRead: true });
+    await history.syncRows({ isFullRead: true });
     expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
   });
 
@@ -179,7 +179,7 @@ describe('in a month whose drives are evicted', () => {
     logger.updateDrive(1, editedDrive.id, {
       distanceKm: editedDrive.distanceKm + 500,
     });
-    await history.sync({ isFullRead: true });
+    await history.syncRows({ isFullRead: true });
     expect(getLifetime(history).distanceKm).toBeCloseTo(
       initialDistanceKm + 500,
     );
@@ -200,7 +200,7 @@ describe('in a month whose drives are evicted', () => {
         UNREADABLE,
       );
       logger.removeDrive(1, selectEvictedDrives(logger, { day: 20 })[0].id);
-      await history.sync({ isFullRead: true });
+      await history.syncRows({ isFullRead: true });
       expect(getLifetime(history).driveCount).toBe(DRIVE_COUNT - 1);
     },
   );
@@ -210,8 +210,8 @@ describe('in a month whose drives are evicted', () => {
       driveCount: DRIVE_COUNT,
     });
     logger.updateDrive(1, selectEvictedDrives(logger)[0].id, UNREADABLE);
-    await history.sync({ isFullRead: true });
-    await history.sync({ isFullRead: true });
+    await history.syncRows({ isFullRead: true });
+    await history.syncRows({ isFullRead: true });
     expect(getLifetime(history).driveCount).toBe(DRIVE_COUNT);
   });
 });

@@ -42,7 +42,7 @@ async function tagOldestDrive(loggerOptions) {
 async function readTaggedIdsAfterRelaunch({ logger, device }) {
   const state = (await loadStore(device.storage)).store.getState();
   const history = await openHistory(logger, device);
-  await history.sync({ isFullRead: true });
+  await history.syncRows({ isFullRead: true });
   const { rows } = await readFilteredRows(history, {
     kind: 'drives',
     filter: { tag: 'business' },
@@ -63,7 +63,7 @@ test('a tag survives the eviction of its drive', async () => {
   for (let index = 1; index <= 20; index++) {
     logger.addDrive(1, { startAt: NOW - index * HOUR_MS });
   }
-  await history.sync();
+  await history.syncRows();
   const cachedRows = await readRows(history, { isCacheOnly: true });
   expect(getIds(cachedRows.drives)).not.toContain(drive.id);
   expect(await readTaggedIdsAfterRelaunch(context)).toEqual([drive.id]);

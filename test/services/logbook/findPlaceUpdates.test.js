@@ -23,7 +23,7 @@ const getLogbook = () =>
 
 async function syncAndUpdatePlaces() {
   const history = await openHistory(logger, device);
-  await history.sync();
+  await history.syncRows();
   const updates = await findPlaceUpdates(history, getLogbook());
   store.dispatch(applyPlaceUpdates({ ...CAR, updates }));
 }

@@ -31,7 +31,7 @@ beforeEach(async () => {
   runtime = await createRuntime(createTestDevice());
   await saveServer(runtime, buildDraft(loggers[0].url), null);
   const { cars } = await getSession().client.getCars();
-  await getSession().getHistory(cars[0]).sync();
+  await getSession().getHistory(cars[0]).syncRows();
 });
 
 afterEach(() =>

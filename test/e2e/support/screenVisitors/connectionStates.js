@@ -19,7 +19,7 @@ async function visitConnectionStates(fixtures) {
   logger.setInterceptor(null);
   await page.reload();
   await app.waitForSync();
-  logger.configure({ fault: 'unauthorized' });
+  logger.updateSettings({ fault: 'unauthorized' });
   await app.pressButton('Refresh');
   await expect(app.getButton('Edit credentials').first()).toBeVisible();
   await inspectScreen('Dashboard error');
@@ -42,13 +42,13 @@ async function visitServerFaults(fixtures) {
   logger.updateDrive(1, logger.getDrives(1)[4].id, { isUnreadable: true });
   await app.launchWithServer(logger);
   await inspectWithText(fixtures, /HTTP 502/, 'First connection error');
-  logger.configure({ fault: 'brokerDown' });
+  logger.updateSettings({ fault: 'brokerDown' });
   await app.pressButton('Refresh');
   await inspectWithText(fixtures, 'No live data for this car', 'No live data');
   await app.waitForSync();
   await app.pressButton('Statistics');
   await inspectWithText(fixtures, 'Partial', 'Partial statistics');
-  logger.configure({ fault: 'databaseDown' });
+  logger.updateSettings({ fault: 'databaseDown' });
   await page.reload();
   await app.pressButton('Drives');
   await inspectWithText(fixtures, /but failed$/, 'Failed list');

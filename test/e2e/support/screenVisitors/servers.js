@@ -14,10 +14,10 @@ async function visitServers(fixtures) {
   await inspectScreen('Hosted server form');
   await app.chooseOption('Self-hosted');
   await app.fillServerForm(logger, { name: LONG_SERVER_NAME });
-  logger.configure({ fault: 'unauthorized' });
+  logger.updateSettings({ fault: 'unauthorized' });
   await app.pressButton('Test connection');
   await inspectWithText(fixtures, /HTTP 401/, 'Failed connection test');
-  logger.configure({ fault: null });
+  logger.updateSettings({ fault: null });
   await app.pressButton('Test connection');
   await expect(app.getText('1 car found')).toBeVisible();
   await inspectScreen('Server form');

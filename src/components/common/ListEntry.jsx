@@ -1,8 +1,8 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import Glyph from '../common/Glyph';
-import ProgressMeter from '../common/ProgressMeter';
-import Tappable from '../common/Tappable';
-import Typography from '../common/Typography';
+import Glyph from './Glyph';
+import ProgressMeter from './ProgressMeter';
+import Tappable from './Tappable';
+import Typography from './Typography';
 
 // Below this window width, at a font scale of 1, each value goes under its text.
 const MIN_INLINE_WIDTH = 260;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import GlyphButton from '../common/GlyphButton';
+import GlyphButton from './GlyphButton';
 
 /** Centres its children between two arrows. `previous` and `next` are GlyphButton props. */
 export default function Stepper({ previous, next, style, children }) {

@@ -8,7 +8,7 @@ import useRuntime from './useRuntime';
 import useSession from './useSession';
 
 /** Returns `{ server, car }` for each known car. Inactive servers are read from their cache. */
-export default function useWidgetCarOptions() {
+export default function useKnownCars() {
   const { storage } = useRuntime().device;
   const session = useSession();
   const servers = useSelector(selectServers);

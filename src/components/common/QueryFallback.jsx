@@ -1,5 +1,5 @@
-import PanelSkeleton from '../common/PanelSkeleton';
-import ServerErrorNotice from '../common/ServerErrorNotice';
+import PanelSkeleton from './PanelSkeleton';
+import ServerErrorNotice from './ServerErrorNotice';
 
 /** Replaces content while `query` has no data: its error, else a skeleton. */
 export default function QueryFallback({ query, count = 2, height = 200 }) {

@@ -1,13 +1,10 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import ActionButton from '../common/ActionButton';
-import Panel from '../common/Panel';
-import Typography from '../common/Typography';
+import useVisibleItems from '../../hooks/useVisibleItems';
+import ShowMoreButton from './ShowMoreButton';
+import Panel from './Panel';
+import Typography from './Typography';
 import ListEntry from './ListEntry';
-
-const PAGE_SIZE = 50;
 
 /** A titled list that grows on request. `describeItem(item)` returns the props of its ListEntry. */
 export default function ListPanel({
@@ -16,10 +13,8 @@ export default function ListPanel({
   describeItem,
   initialCount = 8,
 }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const [extraCount, setExtraCount] = useState(0);
-  const visibleItems = items.slice(0, initialCount + extraCount);
+  const { visibleItems, showMore } = useVisibleItems(items, initialCount);
   if (items.length === 0) {
     return null;
   }
@@ -39,13 +34,7 @@ export default function ListPanel({
           </View>
         ))}
       </View>
-      {visibleItems.length < items.length && (
-        <ActionButton
-          mode="text"
-          label={t('statistics.showMore')}
-          onPress={() => setExtraCount(extraCount + PAGE_SIZE)}
-        />
-      )}
+      <ShowMoreButton onPress={showMore} />
     </Panel>
   );
 }
