@@ -10,6 +10,17 @@ export function getColumnCount({ width, fontScale }) {
   );
 }
 
+/** Whether `queue` starts with two tiles that each fill the width beside the chart after them. */
+function startsWithStackAndChart(queue, columnCount) {
+  const chartTile = queue[2];
+  return (
+    chartTile?.isChart &&
+    queue
+      .slice(0, 2)
+      .every(tile => !tile.isTall && tile.span + chartTile.span === columnCount)
+  );
+}
+
 /** Removes the tiles of one row from `queue`, and widens the narrowest until the row is full. */
 function takeRow(queue, columnCount) {
   const cells = [];
@@ -18,6 +29,9 @@ function takeRow(queue, columnCount) {
     const { type, span } = queue.shift();
     cells.push({ type, span });
     freeColumnCount -= span;
+    if (startsWithStackAndChart(queue, columnCount)) {
+      break;
+    }
   }
   for (; cells.length > 0 && freeColumnCount > 0; freeColumnCount--) {
     least(cells, cell => cell.span).span += 1;
@@ -29,6 +43,13 @@ function takeRow(queue, columnCount) {
 function takeSection(queue, columnCount) {
   const [firstTile, nextTile] = queue;
   const sideSpan = columnCount - firstTile.span;
+  if (startsWithStackAndChart(queue, columnCount)) {
+    const { span } = firstTile;
+    return [
+      { span, rows: [takeRow(queue, span), takeRow(queue, span)] },
+      { span: sideSpan, rows: [takeRow(queue, sideSpan)] },
+    ];
+  }
   if (firstTile.isTall && nextTile && nextTile.span <= sideSpan) {
     const tallRow = takeRow(queue, firstTile.span);
     const sideRows = [takeRow(queue, sideSpan), takeRow(queue, sideSpan)];
@@ -41,7 +62,7 @@ function takeSection(queue, columnCount) {
 }
 
 /**
- * Lays out `tiles`, each `{ type, span, isTall }`, in order and without empty cells.
+ * Lays out `tiles`, each `{ type, span, isTall, isChart }`, in order and without empty cells.
  * Returns sections from top to bottom. A section is an array of `{ span, rows }`
  * stacks from left to right, and a row is an array of `{ type, span }` cells.
  */

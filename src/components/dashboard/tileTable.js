@@ -15,6 +15,8 @@ import WeekTile from './tiles/WeekTile';
 const WIDE = { span: 2 };
 // Spans two rows when it starts a row and other tiles fit beside it.
 const TALL = { isTall: true };
+// As high as two rows, so the two tiles before it are stacked beside it where they fit.
+const CHART = { ...TALL, isChart: true };
 // Reads only the history, so it is shown without a status.
 const HISTORY = { needsStatus: false };
 const HIDDEN = { isHiddenByDefault: true };
@@ -39,7 +41,7 @@ export const TILES = {
   today: defineTile(TodayTile, 'calendar-today', HISTORY),
   consumption: defineTile(ConsumptionTile, 'leaf', HISTORY),
   sinceCharge: defineTile(SinceChargeTile, 'battery-clock', HISTORY, HIDDEN),
-  week: defineTile(WeekTile, 'chart-bar', WIDE, TALL, HISTORY, HIDDEN),
+  week: defineTile(WeekTile, 'chart-bar', WIDE, CHART, HISTORY, HIDDEN),
   route: defineTile(RouteTile, 'navigation-variant', WIDE, HIDDEN),
   tyres: defineTile(TyresTile, 'tire', WIDE, HIDDEN),
   openings: defineTile(OpeningsTile, 'car-door', HIDDEN),

@@ -6,10 +6,17 @@ import {
 } from '../../../src/components/dashboard/gridLayout';
 
 const tilesArbitrary = fc
-  .array(fc.record({ span: fc.constantFrom(1, 2), isTall: fc.boolean() }), {
-    maxLength: 16,
-    size: 'max',
-  })
+  .array(
+    fc.record({
+      span: fc.constantFrom(1, 2),
+      isTall: fc.boolean(),
+      isChart: fc.boolean(),
+    }),
+    {
+      maxLength: 16,
+      size: 'max',
+    },
+  )
   .map(tiles => tiles.map((tile, index) => ({ ...tile, type: index })));
 
 const listCells = sections =>
@@ -77,6 +84,17 @@ test('a tall tile has two rows beside it', () => {
         ],
       },
     ],
+  ]);
+});
+
+test('the two tiles before a chart are stacked beside it', () => {
+  const tiles = [
+    ...['a', 'b', 'c', 'd'].map(type => ({ type, span: 1 })),
+    { type: 'week', span: 2, isTall: true, isChart: true },
+  ];
+  expect(buildGridSections(tiles, 3).at(-1)).toEqual([
+    { span: 1, rows: [[{ type: 'c', span: 1 }], [{ type: 'd', span: 1 }]] },
+    { span: 2, rows: [[{ type: 'week', span: 2 }]] },
   ]);
 });
 
