@@ -3,7 +3,10 @@ import createDateFormatter from './dateFormatter';
 import buildQuantities from './quantities';
 
 export const UNKNOWN_VALUE = '—';
+export const NO_BREAK_SPACE = '\u00a0';
 const MINUS_SIGN = '−';
+
+const joinValueAndUnit = ({ value, unit }) => value + NO_BREAK_SPACE + unit;
 
 // Hermes on iOS has no NumberFormat.formatToParts, so callers parse this sample.
 function formatZeroAmount(languageTag, currencyCode) {
@@ -87,9 +90,7 @@ export default function createFormatter({ settings, locale, i18n }) {
   }
 
   function formatDuration(durationMin) {
-    return splitDuration(durationMin)
-      .map(({ value, unit }) => `${value} ${unit}`)
-      .join(' ');
+    return splitDuration(durationMin).map(joinValueAndUnit).join(' ');
   }
 
   function getUnit(kind) {
@@ -124,7 +125,7 @@ export default function createFormatter({ settings, locale, i18n }) {
     }
     return quantities[kind].unit === 'percent'
       ? i18n.t('units.percentage', { value })
-      : `${value} ${unit}`;
+      : joinValueAndUnit({ value, unit });
   }
 
   return {

@@ -237,7 +237,7 @@ test('narrowing the window keeps the open drive', async ({
 }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await openDrives({ page, app, startLogger });
-  await page.getByRole('button', { name: /Home → Market.*12\.0 km/ }).click();
+  await page.getByRole('button', { name: /Home → Market.*12\.0\skm/ }).click();
   await page.setViewportSize({ width: 390, height: 844 });
   await expect(app.getByRole('heading', 'Drives')).toBeHidden();
   await expect(app.getByRole('heading', 'Home → Market')).toBeVisible();

@@ -39,7 +39,7 @@ test('Acceptance check 12: Live activity', async ({
   await pressPhoneButton('Refresh');
   await expect(app.getButton('Live activity')).toContainText('40%');
   await expect(app.getButton('Live activity')).toContainText(
-    /[1-9] h \d+ min to full/,
+    /[1-9]\sh \d+\smin to full/,
   );
 
   logger.setCarState(1, 'complete');

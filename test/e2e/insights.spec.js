@@ -7,7 +7,7 @@ const HEADLINES_BY_INSIGHT = {
   'Battery health': 'Capacity left',
   'Efficiency and range': 'Best efficiency',
   'Parked drain': 'Battery lost a day while parked',
-  Charging: 'Cost per 100 km',
+  Charging: 'Cost per 100\u00a0km',
   'Places and records': 'Places visited',
   'Software history': 'Latest version',
 };

@@ -18,10 +18,17 @@ test('the timeline shows what a stop lost', async ({ app }) => {
     app.getByRole('list', 'Timeline').getByRole('listitem'),
   ).toContainText([
     /Home → Work/,
-    /Parked at Work8 h 30 min · Lost 1\.0% \(5\.0 km\)/,
+    'Parked at Work8 h 30 min · Lost 1.0% (5.0 km)',
     /Work → Home/,
-    /18\.0 kWh/,
+    '18.0 kWh',
   ]);
+});
+
+test('the calendar opens the chosen day', async ({ app, page }) => {
+  await app.pressButton(/choose another day/);
+  await page.getByTestId('react-native-paper-dates-day-2026-5-13').click();
+  await app.pressButton('Apply');
+  await expect(app.getButton(/South Services → Coast/)).toBeVisible();
 });
 
 test('an empty day leads to the last active one', async ({ app }) => {
@@ -90,7 +97,7 @@ test('a rule tags the past drives of its route', async ({ app }) => {
   await app.pressButton(/Home → Work/);
   await app.chooseOption('Commute');
   await app.pressButton('Save');
-  await app.pressButton(/Commute 80\.0 km/);
+  await app.pressButton(/Commute 80\.0\skm/);
   await expect(app.getText('2 drives shown')).toBeVisible();
 });
 

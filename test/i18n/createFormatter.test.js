@@ -29,15 +29,15 @@ function buildFormatter(settings, localeFields) {
 }
 
 test.each([
-  ['distance', 12, '12.0 km', '7.5 mi'],
-  ['longDistance', 100, '100 km', '62 mi'],
-  ['speed', 96.56, '97 km/h', '60 mph'],
-  ['efficiency', 150, '150 Wh/km', '241 Wh/mi'],
-  ['elevation', 1000, '1,000 m', '3,281 ft'],
-  ['temperature', 20, '20 °C', '68 °F'],
-  ['temperature', -0.2, '0 °C', '32 °F'],
-  ['pressure', 2.9, '2.9 bar', '42 psi'],
-  ['energy', -1.84, '−1.8 kWh', '−1.8 kWh'],
+  ['distance', 12, '12.0\u00a0km', '7.5\u00a0mi'],
+  ['longDistance', 100, '100\u00a0km', '62\u00a0mi'],
+  ['speed', 96.56, '97\u00a0km/h', '60\u00a0mph'],
+  ['efficiency', 150, '150\u00a0Wh/km', '241\u00a0Wh/mi'],
+  ['elevation', 1000, '1,000\u00a0m', '3,281\u00a0ft'],
+  ['temperature', 20, '20\u00a0°C', '68\u00a0°F'],
+  ['temperature', -0.2, '0\u00a0°C', '32\u00a0°F'],
+  ['pressure', 2.9, '2.9\u00a0bar', '42\u00a0psi'],
+  ['energy', -1.84, '−1.8\u00a0kWh', '−1.8\u00a0kWh'],
   ['percent', 61, '61%', '61%'],
   ['money', 0.3, '€0.30', '$0.30'],
   ['money', -2, '−€2.00', '−$2.00'],
@@ -51,10 +51,10 @@ test.each([
 });
 
 test.each([
-  [0, '0 min'],
-  [59.6, '1 h'],
-  [90, '1 h 30 min'],
-  [3018, '2 d 2 h'],
+  [0, '0\u00a0min'],
+  [59.6, '1\u00a0h'],
+  [90, '1\u00a0h 30\u00a0min'],
+  [3018, '2\u00a0d 2\u00a0h'],
 ])('a duration of %d minutes is %s', (durationMin, expectedText) => {
   expect(buildFormatter(METRIC).formatQuantity('duration', durationMin)).toBe(
     expectedText,

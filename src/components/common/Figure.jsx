@@ -1,5 +1,6 @@
 import { memo, Fragment } from 'react';
 import useFormatter from '../../hooks/useFormatter';
+import { NO_BREAK_SPACE } from '../../i18n/createFormatter';
 import Typography from './Typography';
 
 /** A bold number with a muted unit. `value` is in SI; `kind` is a formatter quantity. */
@@ -16,9 +17,14 @@ function Figure({
       ? splitDuration(value)
       : [splitQuantity(kind, value)];
 
-  const renderUnit = text =>
+  // A duration wraps between its parts. A single part has no other line break opportunity.
+  const unitSeparator = parts.length > 1 ? NO_BREAK_SPACE : ' ';
+
+  const renderCaption = (separator, text) =>
     text ? (
-      <Typography variant="caption" color="muted">{` ${text}`}</Typography>
+      <Typography variant="caption" color="muted">
+        {separator + text}
+      </Typography>
     ) : null;
 
   return (
@@ -26,10 +32,10 @@ function Figure({
       {parts.map((part, index) => (
         <Fragment key={part.unit}>
           {index === 0 ? part.value : ` ${part.value}`}
-          {renderUnit(part.unit)}
+          {renderCaption(unitSeparator, part.unit)}
         </Fragment>
       ))}
-      {renderUnit(suffix)}
+      {renderCaption(' ', suffix)}
     </Typography>
   );
 }

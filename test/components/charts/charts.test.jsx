@@ -62,7 +62,7 @@ test('a line chart has a spoken summary', () => {
     series: [{ points: POINTS }],
   });
   expect(screen.getByRole('adjustable')).toHaveAccessibleName(
-    'Power, chart from 10% to 80%. Lowest −5 kW, highest 150 kW.',
+    'Power, chart from 10% to 80%. Lowest −5\u00a0kW, highest 150\u00a0kW.',
   );
 });
 
@@ -76,7 +76,7 @@ test('a series has no value inside its gap', () => {
   performActions('increment', 'increment', 'increment');
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-    text: '50%, First —, Second 70 kW',
+    text: '50%, First —, Second 70\u00a0kW',
   });
 });
 
@@ -86,9 +86,9 @@ test.each([
     LineChart,
     GiftedLineChart,
     { xKind: 'percent', series: [{ points: POINTS }] },
-    '120 kW',
+    '120\u00a0kW',
   ],
-  ['bar', BarChart, GiftedBarChart, { bars: BARS }, '−10 kW'],
+  ['bar', BarChart, GiftedBarChart, { bars: BARS }, '−10\u00a0kW'],
 ])(
   'moving the cursor does not render the %s series again',
   (_, Chart, Series, props, expectedReadout) => {
