@@ -55,6 +55,17 @@ export default function CalendarModal({
     setErrors({});
   }
 
+  // The library's 'single' mode has month controls under 44 points, which no prop
+  // resizes. Its 'multiple' mode scrolls vertically without them, like 'range'.
+  const selectionProps =
+    mode === 'range'
+      ? { mode, ...dates, onChange: selectDates }
+      : {
+          mode: 'multiple',
+          dates: dates.date ? [dates.date] : [],
+          onChange: ({ datePressed }) => selectDates({ date: datePressed }),
+        };
+
   function confirmDates() {
     const { startDate, endDate } = dates;
     // Typed dates can be in reverse order.
@@ -112,10 +123,8 @@ export default function CalendarModal({
           <Calendar
             key={width}
             {...sharedProps}
-            {...dates}
-            mode={mode}
+            {...selectionProps}
             startWeekOnMonday={!SUNDAY_FIRST_REGION_PATTERN.test(locale)}
-            onChange={selectDates}
           />
         </Panel>
       </SafeAreaView>
@@ -142,6 +151,6 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 16,
   },
-  field: { flex: 1, gap: 4 },
+  field: { flex: 1, gap: 8 },
   outline: { borderRadius: 12 },
 });

@@ -11,6 +11,7 @@ async function visitLogbook(fixtures) {
   await launchScenario(fixtures);
   await app.pressButton('Logbook');
   await visitTab('Timeline');
+  await visitDialog(fixtures, /choose another day/, 'Day calendar');
   await visitTab('Tags');
   await visitDialog(fixtures, /Home → Work/, 'Rule');
   await visitTab('Prices');
