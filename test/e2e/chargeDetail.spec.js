@@ -91,6 +91,21 @@ test("the owner's TeslaMate address replaces the reported one", async ({
   );
 });
 
+test('"Wrong address?" focuses the TeslaMate address', async ({
+  app,
+  detail,
+  logger,
+  page,
+}) => {
+  logger.updateSettings({ teslaMateUrl: logger.url });
+  await openCharge({ app, detail, logger });
+  await (await openCostPage({ app, page })).close();
+
+  await app.pressButton('Wrong address?');
+
+  await expect(app.getField('TeslaMate address (optional)')).toBeFocused();
+});
+
 test('opening a slow DC charge corrects its type in the list', async ({
   app,
   detail,

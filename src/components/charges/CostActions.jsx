@@ -54,7 +54,10 @@ export default function CostActions({ chargeCost, onEdit }) {
         <Pill
           label={t('details.cost.changeAddress')}
           onPress={() =>
-            navigation.navigate('ServerEditor', { serverId: server.id })
+            navigation.navigate('ServerEditor', {
+              serverId: server.id,
+              focusedField: 'teslaMateUrl',
+            })
           }
         />
       )}

@@ -11,7 +11,12 @@ import ConnectionTestResult from './ConnectionTestResult';
 import DeleteServerDialog from './DeleteServerDialog';
 import ServerFields from './ServerFields';
 
-export default function ServerForm({ saved, onSaved, onDeleted }) {
+export default function ServerForm({
+  saved,
+  focusedField,
+  onSaved,
+  onDeleted,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { form, connectionTest, save, submitTest, submitSave } =
@@ -19,6 +24,12 @@ export default function ServerForm({ saved, onSaved, onDeleted }) {
   const [isDeleting, setIsDeleting] = useState(false);
   const scrollRef = useRef(null);
   const hasTestResult = connectionTest.isSuccess || connectionTest.isError;
+
+  useEffect(() => {
+    if (focusedField) {
+      form.setFocus(focusedField);
+    }
+  }, [form, focusedField]);
 
   // Runs after the render in which DiscardGuard has released the screen.
   useEffect(() => {

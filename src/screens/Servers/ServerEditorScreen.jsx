@@ -25,6 +25,7 @@ export default function ServerEditorScreen({ navigation, route }) {
       {isLoaded ? (
         <ServerForm
           saved={{ server, credential }}
+          focusedField={route.params?.focusedField}
           onSaved={openDashboard}
           onDeleted={navigation.goBack}
         />
