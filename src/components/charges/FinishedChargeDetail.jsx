@@ -6,6 +6,7 @@ import DetailFrame from '../details/DetailFrame';
 import DetailNotice from '../details/DetailNotice';
 import PanelRow from '../details/PanelRow';
 import MapCanvas from '../map/MapCanvas';
+import { TIME_CHART_PANEL_HEIGHT } from '../details/TimeChartPanel';
 import ChargeCharts from './ChargeCharts';
 import ChargeSummary from './ChargeSummary';
 import ChargeTypeBadge from './ChargeTypeBadge';
@@ -36,7 +37,9 @@ export default function FinishedChargeDetail({
         emptyMessage={t('details.charge.noPoints')}
         onRetry={refresh}
       />
-      {!points && !error && <PanelSkeleton count={2} height={220} />}
+      {!points && !error && (
+        <PanelSkeleton count={2} height={TIME_CHART_PANEL_HEIGHT} />
+      )}
       {points?.length > 0 && <ChargeCharts row={row} points={points} />}
       <MapCanvas
         title={title}

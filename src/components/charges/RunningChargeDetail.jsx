@@ -9,6 +9,7 @@ import StatusBadge from '../common/StatusBadge';
 import DetailFrame from '../details/DetailFrame';
 import DetailNotice from '../details/DetailNotice';
 import PanelRow from '../details/PanelRow';
+import { TIME_CHART_PANEL_HEIGHT } from '../details/TimeChartPanel';
 import ChargeCharts from './ChargeCharts';
 import ChargeSummary from './ChargeSummary';
 import ChargeTypeBadge from './ChargeTypeBadge';
@@ -53,7 +54,10 @@ export default function RunningChargeDetail({ row: openedRow, hasBackButton }) {
       badges={badges}
     >
       <PanelRow>
-        <ChargeSummary row={row} currentPowerKw={points?.at(-1)?.powerKw} />
+        <ChargeSummary
+          row={row}
+          currentPowerKw={hasEnded ? null : points?.at(-1)?.powerKw}
+        />
       </PanelRow>
       {hasEnded && (
         <Notice
@@ -74,7 +78,7 @@ export default function RunningChargeDetail({ row: openedRow, hasBackButton }) {
         onRetry={refetch}
       />
       {!points && !error && !hasEnded && (
-        <PanelSkeleton count={2} height={220} />
+        <PanelSkeleton count={2} height={TIME_CHART_PANEL_HEIGHT} />
       )}
       {points?.length > 0 && <ChargeCharts row={row} points={points} />}
     </DetailFrame>

@@ -4,6 +4,9 @@ import buildTimeSeries from '../../analytics/timeSeries';
 import ChartPanel from '../charts/ChartPanel';
 import LineChart from '../charts/LineChart';
 
+/** The panel's height at a font scale of 1, for its placeholders. */
+export const TIME_CHART_PANEL_HEIGHT = 234;
+
 /** Plots `field` of `points` over the time span of all the points. */
 export default function TimeChartPanel({
   title,

@@ -1,11 +1,15 @@
 import { extent } from 'd3-array';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { calculateElevationChange } from '../../analytics/driveProfile';
 import useFormatter from '../../hooks/useFormatter';
 import IdleMount from '../common/IdleMount';
+import Panel from '../common/Panel';
 import PanelRow from '../details/PanelRow';
-import TimeChartPanel from '../details/TimeChartPanel';
+import TimeChartPanel, {
+  TIME_CHART_PANEL_HEIGHT,
+} from '../details/TimeChartPanel';
 
 function DriveCharts({ points, cursor }) {
   const { t } = useTranslation();
@@ -13,6 +17,8 @@ function DriveCharts({ points, cursor }) {
   const [minPowerKw, maxPowerKw] = extent(points, point => point.powerKw);
   const { ascentM, descentM } = calculateElevationChange(points);
   const sharedProps = { points, cursor };
+  // Reserves a deferred chart's space, so that the page keeps its height.
+  const placeholder = <Panel style={styles.placeholder} />;
 
   return (
     <>
@@ -24,7 +30,7 @@ function DriveCharts({ points, cursor }) {
           kind="speed"
           mode="area"
         />
-        <IdleMount>
+        <IdleMount fallback={placeholder}>
           <TimeChartPanel
             {...sharedProps}
             title={t('details.power')}
@@ -39,7 +45,14 @@ function DriveCharts({ points, cursor }) {
           />
         </IdleMount>
       </PanelRow>
-      <IdleMount>
+      <IdleMount
+        fallback={
+          <PanelRow>
+            {ascentM !== null && placeholder}
+            {placeholder}
+          </PanelRow>
+        }
+      >
         <PanelRow>
           {ascentM !== null && (
             <TimeChartPanel
@@ -67,3 +80,7 @@ function DriveCharts({ points, cursor }) {
 }
 
 export default memo(DriveCharts);
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, minHeight: TIME_CHART_PANEL_HEIGHT },
+});

@@ -7,6 +7,7 @@ import PanelSkeleton from '../common/PanelSkeleton';
 import DetailFrame from '../details/DetailFrame';
 import DetailNotice from '../details/DetailNotice';
 import PanelRow from '../details/PanelRow';
+import { TIME_CHART_PANEL_HEIGHT } from '../details/TimeChartPanel';
 import DriveEntryPanel from '../logbook/DriveEntryPanel';
 import GpxExportButton from '../logbook/GpxExportButton';
 import RouteComparisonPanel from '../logbook/RouteComparisonPanel';
@@ -42,7 +43,9 @@ export default function DriveDetail({ row: openedRow, hasBackButton = true }) {
         emptyMessage={t('details.drive.noPoints')}
         onRetry={refresh}
       />
-      {isLoading && <PanelSkeleton count={2} height={220} />}
+      {isLoading && (
+        <PanelSkeleton count={2} height={TIME_CHART_PANEL_HEIGHT} />
+      )}
       {points?.length > 0 && <DriveCharts points={points} cursor={cursor} />}
       {!isLoading && (
         <IdleMount>
