@@ -10,10 +10,11 @@ import Typography from '../common/Typography';
 import FigureGrid from '../details/FigureGrid';
 import QueryFallback from '../common/QueryFallback';
 
+// Efficiency has the longest label, so it takes the last column.
 const QUANTITY_KINDS = {
-  efficiencyWhKm: 'efficiency',
   durationMin: 'minutes',
   energyKwh: 'energy',
+  efficiencyWhKm: 'efficiency',
 };
 
 export default function RouteComparisonPanel({ drive }) {

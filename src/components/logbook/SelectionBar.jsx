@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  count: { flexGrow: 1, flexShrink: 1 },
+  count: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
 });

@@ -43,7 +43,11 @@ export default function ServerRow({ server, onPress, onEdit, onDelete }) {
             }}
           >
             <Glyph name={icon} color="onPrimary" />
-            <Typography variant="label" color="onPrimary">
+            <Typography
+              variant="label"
+              color="onPrimary"
+              maxFontSizeMultiplier={1.4}
+            >
               {t(`common.${name}`)}
             </Typography>
           </Tappable>
