@@ -32,19 +32,27 @@ export default function RowPanel({
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = Math.min(width, LIST_PANE_WIDTH) / fontScale;
   const isCompact = scaledWidth < MIN_REGULAR_WIDTH;
-  const titleLine = (
-    <View style={styles.titleLine}>
-      <Typography
-        variant="subtitle"
-        numberOfLines={isCompact ? 3 : 2}
-        style={styles.title}
-      >
-        {title}
-      </Typography>
-      <Typography variant="caption" color="muted">
-        {timeText}
-      </Typography>
-    </View>
+  const header = (
+    <>
+      <GlyphBadge
+        name={icon}
+        color={iconColor}
+        size={BADGE_SIZE}
+        style={isCompact ? styles.compactBadge : styles.regularBadge}
+      />
+      <View style={styles.titleLine}>
+        <Typography
+          variant="subtitle"
+          numberOfLines={isCompact ? 3 : 2}
+          style={styles.title}
+        >
+          {title}
+        </Typography>
+        <Typography variant="caption" color="muted">
+          {timeText}
+        </Typography>
+      </View>
+    </>
   );
 
   return (
@@ -56,27 +64,7 @@ export default function RowPanel({
       ]}
       {...panelProps}
     >
-      {isCompact ? (
-        <View style={styles.compactHeader}>
-          <GlyphBadge
-            name={icon}
-            color={iconColor}
-            size={BADGE_SIZE}
-            style={styles.compactBadge}
-          />
-          {titleLine}
-        </View>
-      ) : (
-        <>
-          <GlyphBadge
-            name={icon}
-            color={iconColor}
-            size={BADGE_SIZE}
-            style={styles.regularBadge}
-          />
-          {titleLine}
-        </>
-      )}
+      {isCompact ? <View style={styles.compactHeader}>{header}</View> : header}
       <RowFigures
         leadingFigure={leadingFigure}
         figures={figures}

@@ -53,7 +53,6 @@ export default function SelectionBar({ selection }) {
           <Pill
             key={tag}
             label={t(`logbook.tags.names.${tag}`)}
-
             disabled={selectedDrives.size === 0 || fullRead.isPending}
             onPress={() => applyTag(tag)}
           />

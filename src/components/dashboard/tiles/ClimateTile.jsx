@@ -19,7 +19,6 @@ export default function ClimateTile({ icon, title, status }) {
   return (
     <MetricPanel
       icon={climateOn ? 'fan' : icon}
-
       label={title}
       caption={caption || t('dashboard.notReported')}
     >
