@@ -1,6 +1,9 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import useActiveCar from '../hooks/useActiveCar';
 import useCarStatus from '../hooks/useCarStatus';
+import { getHistoryQueryKey } from '../hooks/useHistoryQuery';
+import useSession from '../hooks/useSession';
 import { CAR_SCREENS } from './screenTables';
 
 const MODULE_LOADERS = [
@@ -14,18 +17,21 @@ const MODULE_LOADERS = [
 
 function CarScreenPreloader({ carId }) {
   const hasStatus = useCarStatus(carId, Boolean).data;
+  const queryKey = getHistoryQueryKey(useSession(), carId);
+  const isReadingHistory = useIsFetching({ queryKey }) > 0;
+  const isDashboardReady = hasStatus && !isReadingHistory;
   useEffect(() => {
-    const loaders = hasStatus ? MODULE_LOADERS : [];
+    const loaders = isDashboardReady ? MODULE_LOADERS : [];
     const callbackIds = loaders.map(loadModule =>
       requestIdleCallback(loadModule),
     );
     return () => callbackIds.forEach(id => cancelIdleCallback(id));
-  }, [hasStatus]);
+  }, [isDashboardReady]);
   return null;
 }
 
 /**
- * Once the dashboard has a status to show, evaluates the code of the likeliest
+ * Once the dashboard has its status and history, evaluates the code of the likeliest
  * next screens while the thread is idle. It mounts and fetches nothing.
  */
 export default function ScreenPreloader() {
