@@ -1,7 +1,7 @@
 import { getUtcMonth } from './monthWindows';
 
 // Leaves room in a 1,280-row page for estimation error and the end-date margin.
-export const TARGET_WINDOW_ROW_COUNT = 1150;
+export const TARGET_WINDOW_ROW_COUNT = 1200;
 const DEFAULT_HISTORY_MONTH_COUNT = 60;
 
 /** Spreads `rowCount` over the months from the logger's first day to `endMonth`. */
