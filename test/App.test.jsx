@@ -209,6 +209,8 @@ describe('mounts without a console error:', () => {
       },
     });
     expect(await findText('Joulebook is locked')).toBeOnTheScreen();
+    // Requests are still in flight, and one could update the app outside act() before afterEach.
+    cleanup();
   });
 
   test('the drive list', async () => {
