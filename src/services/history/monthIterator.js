@@ -1,6 +1,7 @@
 import { isCancellation } from '../../api/errorKinds';
 import AppError from '../../utils/AppError';
 import { isInRange } from '../../utils/calendar';
+import waitForState from '../../utils/waitForState';
 import { findPreviousMonth } from './historyIndex';
 import {
   getCoveringWindow,
@@ -42,17 +43,6 @@ export default function createMonthIterator({
       includesMonth(getRecentWindow(Date.now()), month) ||
       !isUnread(index, month + 1);
     return isSyncing && isUnread(index, month) && isNextInLine;
-  }
-
-  function waitForSync(month) {
-    return new Promise(resolve => {
-      const unsubscribe = state.subscribe(() => {
-        if (!isAboutToSync(month)) {
-          unsubscribe();
-          resolve();
-        }
-      });
-    });
   }
 
   return async function* iterateMonths({
@@ -99,7 +89,7 @@ export default function createMonthIterator({
         !isCacheOnly &&
         isAboutToSync(month)
       ) {
-        await waitForSync(month);
+        await waitForState(state, () => !isAboutToSync(month));
       }
       const entry =
         month in store.getIndex().months ? await store.readMonth(month) : null;

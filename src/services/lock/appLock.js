@@ -4,6 +4,7 @@ import {
 } from '../../store/slices/settingsSlice';
 import createObservable from '../../utils/createObservable';
 import { MINUTE_MS } from '../../utils/time';
+import waitForState from '../../utils/waitForState';
 
 const LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
 
@@ -87,16 +88,7 @@ export default function createAppLock({ device, store, labels }) {
     unlockWithPasscode: () => unlockWith(confirmPasscode),
 
     waitUntilUnlocked: () =>
-      new Promise(resolve => {
-        function resolveIfUnlocked({ status }) {
-          if (status === 'unlocked') {
-            unsubscribe();
-            resolve();
-          }
-        }
-        const unsubscribe = state.subscribe(resolveIfUnlocked);
-        resolveIfUnlocked(state.getState());
-      }),
+      waitForState(state, ({ status }) => status === 'unlocked'),
 
     /**
      * A return to a locked app does not prompt: Android's passcode screen
