@@ -1,3 +1,4 @@
+import { bisector, pairs, range } from 'd3-array';
 import simplify from 'simplify-js';
 
 const MAX_UNTHINNED_POINTS = 500;
@@ -6,32 +7,36 @@ const MAX_ROUTE_POINTS = 1000;
 const INITIAL_ROUTE_TOLERANCE_M = 5;
 const METERS_PER_DEGREE = 111320;
 
-/** Returns the index of the lowest and highest `field` value in each time bucket. */
-function findExtremeIndexes(points, field) {
+const timeBisector = bisector(point => point.t);
+
+/** Cuts `points`, which are in time order, into half-open index ranges of equal duration. */
+function listTimeBuckets(points) {
   const startAt = points[0].t;
-  const bucketMs = (points.at(-1).t - startAt + 1) / TIME_BUCKET_COUNT;
-  const minIndexes = [];
-  const maxIndexes = [];
-  for (let index = 0; index < points.length; index++) {
+  const bucketMs = (points.at(-1).t - startAt) / TIME_BUCKET_COUNT;
+  const boundaries = range(1, TIME_BUCKET_COUNT).map(bucketIndex =>
+    timeBisector.left(points, startAt + bucketIndex * bucketMs),
+  );
+  return pairs([0, ...boundaries, points.length], (from, to) => ({ from, to }));
+}
+
+/** Returns the indexes of the lowest and highest `field` value in `bucket`, if it has any. */
+function findExtremeIndexes(points, bucket, field) {
+  let min = Infinity;
+  let max = -Infinity;
+  let minIndex = null;
+  let maxIndex = null;
+  for (let index = bucket.from; index < bucket.to; index++) {
     const value = points[index][field];
-    if (value === null) {
-      continue;
+    if (value !== null && value < min) {
+      min = value;
+      minIndex = index;
     }
-    const bucket = Math.floor((points[index].t - startAt) / bucketMs);
-    if (
-      minIndexes[bucket] === undefined ||
-      value < points[minIndexes[bucket]][field]
-    ) {
-      minIndexes[bucket] = index;
-    }
-    if (
-      maxIndexes[bucket] === undefined ||
-      value > points[maxIndexes[bucket]][field]
-    ) {
-      maxIndexes[bucket] = index;
+    if (value !== null && value > max) {
+      max = value;
+      maxIndex = index;
     }
   }
-  return [...Object.values(minIndexes), ...Object.values(maxIndexes)];
+  return minIndex === null ? [] : [minIndex, maxIndex];
 }
 
 function findCornerIndexes(points) {
@@ -66,7 +71,9 @@ function thinPoints(points, fields, findExtraIndexes = () => []) {
   const indexes = new Set([
     0,
     points.length - 1,
-    ...fields.flatMap(field => findExtremeIndexes(points, field)),
+    ...listTimeBuckets(points).flatMap(bucket =>
+      fields.flatMap(field => findExtremeIndexes(points, bucket, field)),
+    ),
     ...findExtraIndexes(points),
   ]);
   return [...indexes]

@@ -1,5 +1,5 @@
 import { calculateEfficiency } from '../../analytics/efficiency';
-import memoize from '../../utils/memoize';
+import memoizeLast from '../../utils/memoizeLast';
 import { MINUTE_MS } from '../../utils/time';
 import {
   createUnitReaders,
@@ -90,8 +90,8 @@ export function mapDrives(data, car) {
 
 export function mapDriveDetail(data, car) {
   const unitReaders = createUnitReaders(data.units);
-  // Up to four points share each second.
-  const readPointTimestamp = memoize(readTimestamp);
+  // Up to four consecutive points share each second.
+  const readPointTimestamp = memoizeLast(readTimestamp);
   return {
     row: mapDrive(data.drive, car, unitReaders),
     points: requireList(data.drive.drive_details, 'drive_details').map(point =>
