@@ -1,11 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  PointerType,
-} from 'react-native-gesture-handler';
+import IdleMount from '../common/IdleMount';
+import PlotGestures from './PlotGestures';
 
-const PAN_THRESHOLD = [-8, 8];
 const ACCESSIBILITY_ACTIONS = [
   { name: 'increment' },
   { name: 'decrement' },
@@ -21,8 +17,7 @@ const ACTIONS_BY_KEY = {
 
 /**
  * Takes a plot's touch, mouse, keyboard and screen reader input. `onScrub` and
- * `onTap` receive an x in pixels, and `onStep` receives 1 or -1. A drag that
- * starts vertically is left to the scroll view.
+ * `onTap` receive an x in pixels, and `onStep` receives 1 or -1.
  */
 export default function ChartScrubber({
   label,
@@ -49,22 +44,6 @@ export default function ChartScrubber({
     }
   }
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(PAN_THRESHOLD)
-    .failOffsetY(PAN_THRESHOLD)
-    .onUpdate(event => onScrub(event.x));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(PAN_THRESHOLD[1])
-    .onStart(event => onTap(event.x));
-  const hover = Gesture.Hover()
-    .runOnJS(true)
-    .onUpdate(
-      event => event.pointerType !== PointerType.TOUCH && onScrub(event.x),
-    )
-    .onFinalize(event => event.pointerType !== PointerType.TOUCH && onClear());
-
   return (
     <View
       accessible
@@ -84,12 +63,9 @@ export default function ChartScrubber({
       style={StyleSheet.absoluteFill}
     >
       {/* Inside the focused view, because a tap handler on it takes Enter for a tap on its centre. */}
-      <GestureDetector
-        gesture={Gesture.Simultaneous(hover, Gesture.Race(pan, tap))}
-        touchAction="pan-y"
-      >
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+      <IdleMount>
+        <PlotGestures onScrub={onScrub} onTap={onTap} onClear={onClear} />
+      </IdleMount>
     </View>
   );
 }
