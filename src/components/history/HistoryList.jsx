@@ -14,9 +14,19 @@ import SyncNotice from './SyncNotice';
 const CONTENT_POSITION = { autoscrollToTopThreshold: 1 };
 // One screenful in the first layout pass; the default of 2 takes several passes.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
+// An estimate for a phone's width. It affects only speed.
+const MAX_SINGLE_LINE_NAME_LENGTH = 27;
 
 const getItemKey = item => String(item.id);
-const getItemType = item => (item.dayRows ? 'header' : 'row');
+
+/** FlashList recycles a cell within its type, and lays out again when the cell's height changes. */
+function getItemType({ dayRows, address, startAddress, endAddress }) {
+  if (dayRows) {
+    return 'header';
+  }
+  const nameLength = [address, startAddress, endAddress].join('').length;
+  return nameLength > MAX_SINGLE_LINE_NAME_LENGTH ? 'twoLineRow' : 'row';
+}
 
 function isFilterActive({ range = {}, ...fields }) {
   return [range.from, range.to, ...Object.values(fields)].some(Boolean);
