@@ -24,6 +24,7 @@ module.exports = {
       // Modules without React run in plain Node, which starts much faster.
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.js'],
+      setupFiles: ['./test/support/setupIdleCallbacks.js'],
       transform: { '\\.m?jsx?$': 'babel-jest' },
       transformIgnorePatterns,
     },
@@ -36,6 +37,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
         './test/support/setupApp.js',
+        './test/support/setupIdleCallbacks.js',
       ],
       transform: {
         '\\.m?jsx?$': 'babel-jest',

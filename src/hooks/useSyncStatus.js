@@ -13,6 +13,7 @@ function selectSyncStatus({ index, isSyncing, isRepairing, error }) {
     isRepairing,
     error,
     isComplete: index && index.unreadWindows.length === 0,
+    hasSyncedBefore: Boolean(index?.syncedAt),
     hasPendingMonths: index?.pendingWindows.length > 0,
     syncedAt: index && getCurrentAsOf(index),
     unreadableCounts: index

@@ -11,7 +11,3 @@ jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
-
-// React Native provides these on phones, but its Jest preset does not.
-global.requestIdleCallback = callback => setTimeout(callback, 0);
-global.cancelIdleCallback = clearTimeout;

@@ -14,11 +14,11 @@ import useSyncStatus from '../../hooks/useSyncStatus';
 export default function StatisticsScreen() {
   const { t } = useTranslation();
   const summary = useHistorySummary();
-  const { isComplete, isSyncing } = useSyncStatus();
+  const { isComplete, isSyncing, hasSyncedBefore } = useSyncStatus();
   const hasRows = summary?.months.length > 0;
   // The first figures are rendered in slices, because a sync is using the thread.
   const areFiguresReady = useDeferredValue(hasRows);
-  const isReadingHistory = isSyncing && !isComplete;
+  const isReadingHistory = isSyncing && !(isComplete && hasSyncedBefore);
 
   function renderEmptyState() {
     if (isComplete && !hasRows) {
@@ -43,7 +43,7 @@ export default function StatisticsScreen() {
       ) : (
         renderEmptyState()
       )}
-      {/* Charts of a history that is still arriving would be drawn many times over. */}
+      {/* During a first sync, charts would be drawn many times over and delay its writes. */}
       {isReadingHistory ? (
         <PanelSkeleton count={2} height={260} />
       ) : (

@@ -35,6 +35,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
     filterExistingRows: (kind, rows) =>
       dropDeletedRows({ client, car: getCar(), kind, rows }),
     onDamagedEntry: repairCache,
+    onWriteError: reportError,
   });
   const remoteRows = createRemoteRows({ client, getCar, store });
   const detailCache = createDetailCache({ cache, carId: car.id });
@@ -77,6 +78,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
         failedSyncCount: state.getState().failedSyncCount + 1,
       });
     }
+    await store.flushWrites().catch(reportError);
   }
 
   /**

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import createWriteQueue from '../storage/writeQueue';
 import {
   createEmptyIndex,
   listMonths,
@@ -26,7 +27,8 @@ const getMonthWindow = month => ({ from: month, to: month + 1 });
 
 /**
  * Persists one car's history. `state` receives the current `index`, and a new
- * `changedRange` whenever rows change. Changes are applied one at a time.
+ * `changedRange` whenever rows change. Changes are applied one at a time, and
+ * published before they are written: `flushWrites` waits for storage.
  */
 export default function createHistoryStore({
   cache,
@@ -34,19 +36,21 @@ export default function createHistoryStore({
   state,
   filterExistingRows,
   onDamagedEntry,
+  onWriteError,
 }) {
   const indexName = `${carId}/index`;
   const getEntryName = month =>
     `${carId}/month/${new Date(getUtcMonthStart(month)).toISOString().slice(0, 7)}`;
   const getIndex = () => state.getState().index;
   const enqueue = pLimit(1);
+  const writeQueue = createWriteQueue({ cache, onError: onWriteError });
   // Every screen reads the newest months after each sync, so they stay in memory.
   const recentEntries = new Map();
   const firstRecentMonth = getUtcMonth(Date.now()) - 1;
 
   const indexLoaded = enqueue(async () => {
     state.setState({
-      index: (await cache.readEntry(indexName)) ?? createEmptyIndex(),
+      index: (await writeQueue.readEntry(indexName)) ?? createEmptyIndex(),
     });
   });
 
@@ -58,8 +62,8 @@ export default function createHistoryStore({
     }
   }
 
-  /** Writes `entries`, a Map by month, and the index in one transaction. */
-  async function writeMonths(entries, indexChanges, changedWindow) {
+  /** Applies `entries`, a Map by month, and queues them and the index as one transaction. */
+  async function commitMonths(entries, indexChanges, changedWindow) {
     const index = { ...getIndex(), ...indexChanges };
     // Without entries, `months` keeps its identity and no total is computed again.
     if (entries.size > 0) {
@@ -77,7 +81,7 @@ export default function createHistoryStore({
     for (const month of listMonthsToEvict(index)) {
       index.months[month] = { ...index.months[month], hasDriveRows: false };
       const entry =
-        entries.get(month) ?? (await cache.readEntry(getEntryName(month)));
+        entries.get(month) ?? (await writeQueue.readEntry(getEntryName(month)));
       if (entry) {
         entries.set(month, evictDriveRows(entry));
       }
@@ -86,14 +90,16 @@ export default function createHistoryStore({
     const entriesByName = Object.fromEntries(
       [...entries].map(([month, entry]) => [getEntryName(month), entry]),
     );
-    await cache.writeEntries({ ...entriesByName, [indexName]: index });
+    writeQueue.addBatch({
+      dataByName: { ...entriesByName, [indexName]: index },
+      removedNames: emptyMonths.map(getEntryName),
+    });
     retainRecentEntries(entries);
     state.setState(
       changedWindow
         ? { index, changedRange: getWindowRange(changedWindow) }
         : { index },
     );
-    await cache.removeEntries(emptyMonths.map(getEntryName));
   }
 
   function applyKnownType(charge) {
@@ -107,7 +113,7 @@ export default function createHistoryStore({
     );
     const needsCachedEntry = monthGaps.length > 0 && month in getIndex().months;
     const cachedEntry = needsCachedEntry
-      ? await cache.readEntry(getEntryName(month))
+      ? await writeQueue.readEntry(getEntryName(month))
       : null;
     const entry = {};
     for (const kind of ROW_KINDS) {
@@ -152,7 +158,7 @@ export default function createHistoryStore({
         ...gaps.filter(isOwnedGap),
       ],
     };
-    await writeMonths(entries, changes, window);
+    await commitMonths(entries, changes, window);
   }
 
   /** Merges `changes` into the cached row that starts at `startAt`, if there is one. */
@@ -160,7 +166,7 @@ export default function createHistoryStore({
     const month = getUtcMonth(startAt);
     const entry =
       month in getIndex().months
-        ? await cache.readEntry(getEntryName(month))
+        ? await writeQueue.readEntry(getEntryName(month))
         : null;
     const cachedRow = entry?.[kind].rows?.find(row => row.startAt === startAt);
     if (
@@ -172,9 +178,9 @@ export default function createHistoryStore({
       );
       const section = { ...entry[kind], ...buildSection(kind, rows) };
       const entries = new Map([[month, { ...entry, [kind]: section }]]);
-      await writeMonths(entries, indexChanges, getMonthWindow(month));
+      await commitMonths(entries, indexChanges, getMonthWindow(month));
     } else if (indexChanges) {
-      await writeMonths(new Map(), indexChanges);
+      await commitMonths(new Map(), indexChanges);
     }
   }
 
@@ -198,12 +204,13 @@ export default function createHistoryStore({
   return {
     getIndex,
     loadIndex: () => indexLoaded.then(getIndex),
+    flushWrites: writeQueue.flushBatches,
 
     /** Resolves with null for a damaged entry, after scheduling its month to be read again. */
     async readMonth(month) {
       const entry =
         recentEntries.get(month) ??
-        (await cache.readEntry(getEntryName(month)));
+        (await writeQueue.readEntry(getEntryName(month)));
       if (!entry) {
         await enqueue(() => markMonthUnread(month));
       }
@@ -213,7 +220,7 @@ export default function createHistoryStore({
     replaceWindow: (window, contents, indexChanges) =>
       enqueue(() => replaceWindow(window, contents, indexChanges)),
 
-    updateIndex: changes => enqueue(() => writeMonths(new Map(), changes)),
+    updateIndex: changes => enqueue(() => commitMonths(new Map(), changes)),
 
     updateRow: (kind, startAt, changes) =>
       enqueue(() => updateRow(kind, startAt, changes)),

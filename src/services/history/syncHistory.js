@@ -179,5 +179,8 @@ export default async function syncHistory({
   for (const window of store.getIndex().pendingWindows) {
     await syncWindow(context, window);
   }
+  // `syncedAt` tells the owner that the history is available offline.
+  await store.flushWrites();
   await store.updateIndex({ syncedAt: now });
+  await store.flushWrites();
 }

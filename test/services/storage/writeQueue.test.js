@@ -1,0 +1,63 @@
+import { createCache } from '../../../src/services/storage/cache';
+import createWriteQueue from '../../../src/services/storage/writeQueue';
+import { createTestDevice } from '../../support/testDevice';
+
+let storage;
+let cache;
+let onError;
+let writeQueue;
+
+const addBatch = (dataByName, removedNames = []) =>
+  writeQueue.addBatch({ dataByName, removedNames });
+
+function failWrites() {
+  storage.beforeWrite = () => {
+    throw new Error('ENOSPC');
+  };
+}
+
+beforeEach(() => {
+  storage = createTestDevice().storage;
+  cache = createCache(storage, 'server-1');
+  onError = jest.fn();
+  writeQueue = createWriteQueue({ cache, onError });
+});
+
+test('a read returns the newest queued data before it is written', async () => {
+  addBatch({ month: [1] });
+  addBatch({ month: [2] });
+
+  expect(await writeQueue.readEntry('month')).toEqual([2]);
+  expect(await cache.readEntry('month')).toBeNull();
+});
+
+test('an entry that is removed and added again stays in storage', async () => {
+  addBatch({ month: [1] });
+  addBatch({ index: [] }, ['month']);
+  addBatch({ month: [2] });
+  await writeQueue.flushBatches();
+
+  expect(await cache.readEntry('month')).toEqual([2]);
+});
+
+test('a failed write is reported and rejects the flush', async () => {
+  failWrites();
+  addBatch({ month: [1] });
+
+  const expectedError = expect.objectContaining({ kind: 'storageWrite' });
+  await expect(writeQueue.flushBatches()).rejects.toEqual(expectedError);
+  expect(onError).toHaveBeenCalledWith(expectedError);
+});
+
+test('a failed batch is written before the next one', async () => {
+  failWrites();
+  addBatch({ month: [1], index: [1] });
+  await expect(writeQueue.flushBatches()).rejects.toThrow();
+
+  storage.beforeWrite = () => {};
+  addBatch({ index: [2] });
+  await writeQueue.flushBatches();
+
+  expect(await cache.readEntry('month')).toEqual([1]);
+  expect(await cache.readEntry('index')).toEqual([2]);
+});
