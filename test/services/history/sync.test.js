@@ -284,15 +284,46 @@ describe('storage faults', () => {
     expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
   });
 
-  test('with a full disk, rows still come from the server', async () => {
-    const device = createTestDevice();
-    device.storage.beforeWrite = () => {
-      throw new Error('disk full');
-    };
-    const history = await openHistory(await startTestLogger(), device);
-    await history.syncRows();
-    expect(history.state.getState().error.kind).toBe('storageWrite');
-    expect((await readRows(history)).drives).toHaveLength(300);
+  describe('with a full disk', () => {
+    let logger;
+    let device;
+    let history;
+
+    beforeEach(async () => {
+      logger = await startTestLogger();
+      device = createTestDevice();
+      device.storage.beforeWrite = () => {
+        throw new Error('disk full');
+      };
+      history = await openHistory(logger, device);
+      await history.syncRows();
+    });
+
+    test('the sync reports the error and records no sync time', () => {
+      expect(history.state.getState()).toMatchObject({
+        error: { kind: 'storageWrite' },
+        index: { syncedAt: null },
+      });
+    });
+
+    test('every row is still readable', async () => {
+      expect((await readRows(history)).drives).toHaveLength(300);
+    });
+
+    test('the totals are still exact', () => {
+      expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
+    });
+
+    test('the next sync stores every row once there is space', async () => {
+      device.storage.beforeWrite = () => {};
+      await history.syncRows();
+
+      const relaunchedHistory = await openHistory(logger, device);
+      const { drives } = await readRows(relaunchedHistory, {
+        isCacheOnly: true,
+      });
+      expect(drives).toHaveLength(300);
+    });
   });
 });
 
