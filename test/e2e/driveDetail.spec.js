@@ -193,7 +193,7 @@ test('one finger moves the cursor on every chart and the map', async ({
 }) => {
   await openDrive({ app, detail, logger });
 
-  await dragFinger(page, detail.getChart('Speed'), { deltaX: -60 });
+  await dragFinger(page, detail.getChartGestures('Speed'), { deltaX: -60 });
 
   await expect(page.getByTestId('map-pin-cursor')).toBeVisible();
   await expect(async () => {
@@ -210,7 +210,7 @@ test('one finger moves the cursor on every chart and the map', async ({
 });
 
 for (const [target, getTarget] of [
-  ['a chart', detail => detail.getChart('Speed')],
+  ['a chart', detail => detail.getChartGestures('Speed')],
   ['the map', detail => detail.getMap()],
 ]) {
   test(`a vertical drag on ${target} scrolls the page`, async ({
@@ -239,7 +239,7 @@ test('the cursor shows only while the mouse is over a chart', async ({
 }) => {
   await openDrive({ app, detail, logger });
 
-  await detail.getChart('Speed').hover();
+  await detail.getChartGestures('Speed').hover();
   await expect(page.getByTestId('map-pin-cursor')).toBeVisible();
 
   await page.mouse.move(0, 0, { steps: 2 });

@@ -75,7 +75,9 @@ test('a tap on a month compares it with the month and the year before', async ({
   openStatistics,
 }) => {
   const logger = await openStatistics({ driveCount: 1200 });
-  const chart = page.getByRole('slider', { name: /^Distance by month/ });
+  const chart = page
+    .getByRole('slider', { name: /^Distance by month/ })
+    .getByTestId('plot-gestures');
   const { width, height } = await chart.boundingBox();
   // May is the eleventh of twelve bars.
   await chart.click({ position: { x: (width * 10.5) / 12, y: height / 2 } });

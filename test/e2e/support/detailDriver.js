@@ -5,11 +5,14 @@ function createDetailDriver(page, app) {
   const root = page.getByTestId('detail');
   const getRow = name =>
     page.getByRole('button', { name: new RegExp(`^${name}`) }).first();
+  const getChart = title =>
+    root.getByRole('slider', { name: new RegExp(`^${title},`) });
 
   return {
     getRow,
-    getChart: title =>
-      root.getByRole('slider', { name: new RegExp(`^${title},`) }),
+    getChart,
+    /** The view that takes a chart's touches, which mounts after the chart's first frame. */
+    getChartGestures: title => getChart(title).getByTestId('plot-gestures'),
     getMap: () => root.getByRole('button', { name: /^Open map/ }),
     getText: text => root.getByText(text, { exact: true }),
     /** The value above the figure's `label`. */
