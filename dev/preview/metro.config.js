@@ -1,5 +1,5 @@
-const path = require('path');
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { mergeConfig } = require('@react-native/metro-config');
+const appConfig = require('../../metro.config');
 
 /** react-native-web is the preview's renderer. No other module is redirected. */
 function resolveRequest(context, moduleName, platform) {
@@ -12,22 +12,19 @@ function resolveRequest(context, moduleName, platform) {
   );
 }
 
-module.exports = mergeConfig(
-  getDefaultConfig(path.resolve(__dirname, '../..')),
-  {
-    resolver: {
-      platforms: ['web'],
-      resolverMainFields: ['browser', 'module', 'main'],
-      unstable_conditionNames: ['browser'],
-      resolveRequest,
-    },
-    serializer: {
-      getModulesRunBeforeMainModule: () => [],
-      getPolyfills: () => [],
-    },
-    transformer: {
-      assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
-      babelTransformerPath: require.resolve('./babelTransformer'),
-    },
+module.exports = mergeConfig(appConfig, {
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    resolveRequest,
   },
-);
+  serializer: {
+    getModulesRunBeforeMainModule: () => [],
+    getPolyfills: () => [],
+  },
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+    babelTransformerPath: require.resolve('./babelTransformer'),
+  },
+});
