@@ -18,8 +18,9 @@ async function syncNewestRows(history, { range = {}, isOffline }) {
   }
   const { error, index } = history.state.getState();
   const syncedAt = index && getCurrentAsOf(index);
+  const hasReadError = error && error.kind !== 'storageWrite';
   const isOutdated =
-    (isOffline || error) &&
+    (isOffline || hasReadError) &&
     syncedAt &&
     hasRangeOverlap(range, { from: syncedAt });
   return isOutdated

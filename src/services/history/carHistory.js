@@ -35,7 +35,7 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
     filterExistingRows: (kind, rows) =>
       dropDeletedRows({ client, car: getCar(), kind, rows }),
     onDamagedEntry: repairCache,
-    onWriteError: reportError,
+    onWriteError: reportWriteError,
   });
   const remoteRows = createRemoteRows({ client, getCar, store });
   const detailCache = createDetailCache({ cache, carId: car.id });
@@ -47,6 +47,13 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
   function reportError(error) {
     if (!isCancellation(error)) {
       state.setState({ error });
+    }
+  }
+
+  /** A queued write can fail after a request did, whose error matters more. */
+  function reportWriteError(error) {
+    if (!state.getState().error) {
+      reportError(error);
     }
   }
 
@@ -68,7 +75,8 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
         state.setState({ changedRange: {} });
       }
       await settleChargeTypes(context);
-      state.setState({ failedSyncCount: 0 });
+      await store.flushWrites();
+      state.setState({ failedSyncCount: 0, error: null });
     } catch (error) {
       // Stops the requests that ran alongside the failed one.
       controller.abort();
@@ -78,7 +86,6 @@ export default function createCarHistory({ client, cache, car, isOffline }) {
         failedSyncCount: state.getState().failedSyncCount + 1,
       });
     }
-    await store.flushWrites().catch(reportError);
   }
 
   /**

@@ -69,12 +69,10 @@ export default function createHistoryStore({
     if (entries.size > 0) {
       index.months = { ...index.months };
     }
-    const emptyMonths = [];
     for (const [month, entry] of entries) {
       index.months[month] = summarizeEntry(entry);
       if (ROW_KINDS.every(kind => index.months[month].rowCounts[kind] === 0)) {
-        emptyMonths.push(month);
-        entries.delete(month);
+        entries.set(month, null);
         delete index.months[month];
       }
     }
@@ -90,10 +88,7 @@ export default function createHistoryStore({
     const entriesByName = Object.fromEntries(
       [...entries].map(([month, entry]) => [getEntryName(month), entry]),
     );
-    writeQueue.addBatch({
-      dataByName: { ...entriesByName, [indexName]: index },
-      removedNames: emptyMonths.map(getEntryName),
-    });
+    writeQueue.addBatch({ ...entriesByName, [indexName]: index });
     retainRecentEntries(entries);
     state.setState(
       changedWindow

@@ -179,8 +179,12 @@ export default async function syncHistory({
   for (const window of store.getIndex().pendingWindows) {
     await syncWindow(context, window);
   }
-  // `syncedAt` tells the owner that the history is available offline.
-  await store.flushWrites();
-  await store.updateIndex({ syncedAt: now });
+  // Screens defer expensive work until `syncedAt` is set, so the rows are written
+  // first. After a failed write, the rows in memory are still current.
+  try {
+    await store.flushWrites();
+  } finally {
+    await store.updateIndex({ syncedAt: now });
+  }
   await store.flushWrites();
 }

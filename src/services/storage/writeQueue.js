@@ -4,20 +4,33 @@ import scheduleIdleTask from '../../utils/scheduleIdleTask';
 const waitForIdleThread = () => new Promise(scheduleIdleTask);
 
 /**
- * Writes batches to `cache` in order while the thread is idle, one transaction
- * each. A batch that fails stays first in the queue, so none is ever skipped.
+ * Writes batches to `cache` in order while the thread is idle, one transaction each.
+ * A batch holds data by entry name, and null for an entry to remove. A failed batch
+ * stays queued, so a later one never reaches storage without it.
  */
 export default function createWriteQueue({ cache, onError }) {
-  const batches = [];
+  let batches = [];
   const enqueue = pLimit(1);
 
+  async function writeBatch(batch) {
+    const entries = Object.entries(batch).filter(([, data]) => data !== null);
+    await cache.writeEntries(Object.fromEntries(entries));
+    await cache.removeEntries(
+      Object.keys(batch).filter(name => batch[name] === null),
+    );
+  }
+
   async function writeBatches() {
-    while (batches.length > 0) {
-      await waitForIdleThread();
-      const [{ dataByName, removedNames }] = batches;
-      await cache.writeEntries(dataByName);
-      await cache.removeEntries(removedNames);
-      batches.shift();
+    try {
+      while (batches.length > 0) {
+        await waitForIdleThread();
+        await writeBatch(batches[0]);
+        batches.shift();
+      }
+    } catch (error) {
+      // One version of each entry bounds the queue's memory while the disk is full.
+      batches = [Object.assign({}, ...batches)];
+      throw error;
     }
   }
 
@@ -27,15 +40,15 @@ export default function createWriteQueue({ cache, onError }) {
   return {
     flushBatches,
 
-    addBatch({ dataByName, removedNames }) {
-      batches.push({ dataByName, removedNames });
+    addBatch(batch) {
+      batches.push(batch);
       flushBatches().catch(onError);
     },
 
     /** Like `cache.readEntry`, but includes the data that is still queued. */
     async readEntry(name) {
-      const batch = batches.findLast(({ dataByName }) => name in dataByName);
-      return batch ? batch.dataByName[name] : cache.readEntry(name);
+      const newestBatch = batches.findLast(batch => name in batch);
+      return newestBatch ? newestBatch[name] : cache.readEntry(name);
     },
   };
 }

@@ -97,6 +97,15 @@ test('the file includes drives beyond the 5,000 cached ones', async () => {
   expect([records.length, isComplete]).toEqual([5600, true]);
 });
 
+test('a full disk does not make the export partial', async () => {
+  const { device, history } = await createSyncedHistory();
+  device.storage.beforeWrite = () => {
+    throw new Error('disk full');
+  };
+  const { records, isComplete } = await runExport(history);
+  expect([records.length, isComplete]).toEqual([300, true]);
+});
+
 test('evicted drives are reported missing when the server is down', async () => {
   const { logger, history } = await createSyncedHistory({ driveCount: 5600 });
   await logger.close();

@@ -135,6 +135,21 @@ describe('details', () => {
     ).toHaveLength(1);
   });
 
+  test("a failed write of a charge's type counts as a failed sync", async () => {
+    const { logger, device, history } = await createSyncedHistory();
+    const { id } = logger.addCharge(1, {
+      ...buildPeriod('2027-01-19T01:00:00Z', '2027-01-19T02:00:00Z'),
+      addedKwh: 14,
+    });
+    device.storage.beforeWrite = () => {
+      if (logger.requests.some(({ url }) => url.endsWith(`/charges/${id}`))) {
+        throw new Error('disk full');
+      }
+    };
+    await history.syncRows();
+    expect(history.state.getState().failedSyncCount).toBe(1);
+  });
+
   test('the least recently opened one is evicted past the budget', async () => {
     const points = [{ t: 1 }];
     const cache = createCache(createTestDevice().storage, 'server-1');

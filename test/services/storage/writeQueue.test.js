@@ -7,9 +7,6 @@ let cache;
 let onError;
 let writeQueue;
 
-const addBatch = (dataByName, removedNames = []) =>
-  writeQueue.addBatch({ dataByName, removedNames });
-
 function failWrites() {
   storage.beforeWrite = () => {
     throw new Error('ENOSPC');
@@ -24,17 +21,17 @@ beforeEach(() => {
 });
 
 test('a read returns the newest queued data before it is written', async () => {
-  addBatch({ month: [1] });
-  addBatch({ month: [2] });
+  writeQueue.addBatch({ month: [1] });
+  writeQueue.addBatch({ month: [2] });
 
   expect(await writeQueue.readEntry('month')).toEqual([2]);
   expect(await cache.readEntry('month')).toBeNull();
 });
 
 test('an entry that is removed and added again stays in storage', async () => {
-  addBatch({ month: [1] });
-  addBatch({ index: [] }, ['month']);
-  addBatch({ month: [2] });
+  writeQueue.addBatch({ month: [1] });
+  writeQueue.addBatch({ month: null });
+  writeQueue.addBatch({ month: [2] });
   await writeQueue.flushBatches();
 
   expect(await cache.readEntry('month')).toEqual([2]);
@@ -42,7 +39,7 @@ test('an entry that is removed and added again stays in storage', async () => {
 
 test('a failed write is reported and rejects the flush', async () => {
   failWrites();
-  addBatch({ month: [1] });
+  writeQueue.addBatch({ month: [1] });
 
   const expectedError = expect.objectContaining({ kind: 'storageWrite' });
   await expect(writeQueue.flushBatches()).rejects.toEqual(expectedError);
@@ -51,13 +48,33 @@ test('a failed write is reported and rejects the flush', async () => {
 
 test('a failed batch is written before the next one', async () => {
   failWrites();
-  addBatch({ month: [1], index: [1] });
+  writeQueue.addBatch({ month: [1], index: [1] });
   await expect(writeQueue.flushBatches()).rejects.toThrow();
 
   storage.beforeWrite = () => {};
-  addBatch({ index: [2] });
+  writeQueue.addBatch({ index: [2] });
   await writeQueue.flushBatches();
 
   expect(await cache.readEntry('month')).toEqual([1]);
   expect(await cache.readEntry('index')).toEqual([2]);
+});
+
+test('null removes an entry from storage', async () => {
+  writeQueue.addBatch({ month: [1] });
+  writeQueue.addBatch({ month: null });
+  await writeQueue.flushBatches();
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('batches that wait behind a failed write are merged into one', async () => {
+  failWrites();
+  [1, 2, 3].forEach(value => writeQueue.addBatch({ month: [value] }));
+  await expect(writeQueue.flushBatches()).rejects.toThrow();
+
+  storage.beforeWrite = jest.fn();
+  await writeQueue.flushBatches();
+
+  expect(storage.beforeWrite).toHaveBeenCalledTimes(1);
+  expect(await cache.readEntry('month')).toEqual([3]);
 });
