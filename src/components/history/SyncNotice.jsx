@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { isNoResponseError } from '../../api/errorKinds';
 import useConnection from '../../hooks/useConnection';
 import useHistory from '../../hooks/useHistory';
 import useSyncStatus from '../../hooks/useSyncStatus';
+import { isConnectionOffline } from '../../services/serverSession';
 import Notice from '../common/Notice';
 import ServerErrorNotice from '../common/ServerErrorNotice';
 import SyncProgress from './SyncProgress';
@@ -21,7 +21,7 @@ export default function SyncNotice({ kinds = ['drives', 'charges'] }) {
     unreadableCounts,
   } = useSyncStatus();
   const isReadingHistory = isSyncing && (hasPendingMonths || !isComplete);
-  const isOffline = !hasNetwork || isNoResponseError(error);
+  const isOffline = isConnectionOffline({ hasNetwork, error });
   // With a complete cache, the offline badge says all there is to say.
   const isErrorShown = !isReadingHistory && !(isComplete && isOffline);
   const progressTitle = t(
