@@ -211,6 +211,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, seed) => seed))(
       await history.syncRows({ isFullRead: true });
     }
     await runtime.close();
+    expect(getLifetime(history)).toMatchObject(sumStoredRows(logger));
 
     const relaunch = await launchApp(logger, device);
     await expectReadableRowsToMatch(relaunch.history, logger);
