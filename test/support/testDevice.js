@@ -22,6 +22,13 @@ function createMemoryStorage(initialItems = {}) {
   return storage;
 }
 
+/** Makes every later write to `storage` fail, as on a full disk. */
+function failWrites(storage) {
+  storage.beforeWrite = () => {
+    throw new Error('ENOSPC');
+  };
+}
+
 function createMemoryKeychain() {
   const secrets = new Map();
   return {
@@ -66,4 +73,4 @@ function buildServer(url, fields) {
   };
 }
 
-module.exports = { buildServer, createTestDevice };
+module.exports = { buildServer, createTestDevice, failWrites };

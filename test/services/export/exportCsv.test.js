@@ -4,7 +4,7 @@ import createI18n from '../../../src/i18n/createI18n';
 import exportCsv from '../../../src/services/export/exportCsv';
 import { createCarLogbook } from '../../../src/services/logbook/carLogbook';
 import { DAY_MS } from '../../../src/utils/time';
-import { createTestDevice } from '../../support/testDevice';
+import { createTestDevice, failWrites } from '../../support/testDevice';
 import {
   NOW,
   createSyncedHistory,
@@ -99,9 +99,7 @@ test('the file includes drives beyond the 5,000 cached ones', async () => {
 
 test('a full disk does not make the export partial', async () => {
   const { device, history } = await createSyncedHistory();
-  device.storage.beforeWrite = () => {
-    throw new Error('disk full');
-  };
+  failWrites(device.storage);
   const { records, isComplete } = await runExport(history);
   expect([records.length, isComplete]).toEqual([300, true]);
 });

@@ -1,7 +1,7 @@
 import { max, sum } from 'd3-array';
 import readRows from '../../../src/services/history/readRows';
 import { DAY_MS } from '../../../src/utils/time';
-import { createTestDevice } from '../../support/testDevice';
+import { createTestDevice, failWrites } from '../../support/testDevice';
 import {
   NOW,
   buildPeriod,
@@ -292,9 +292,7 @@ describe('storage faults', () => {
     beforeEach(async () => {
       logger = await startTestLogger();
       device = createTestDevice();
-      device.storage.beforeWrite = () => {
-        throw new Error('disk full');
-      };
+      failWrites(device.storage);
       history = await openHistory(logger, device);
       await history.syncRows();
     });

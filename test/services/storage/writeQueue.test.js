@@ -1,17 +1,11 @@
 import { createCache } from '../../../src/services/storage/cache';
 import createWriteQueue from '../../../src/services/storage/writeQueue';
-import { createTestDevice } from '../../support/testDevice';
+import { createTestDevice, failWrites } from '../../support/testDevice';
 
 let storage;
 let cache;
 let onError;
 let writeQueue;
-
-function failWrites() {
-  storage.beforeWrite = () => {
-    throw new Error('ENOSPC');
-  };
-}
 
 beforeEach(() => {
   storage = createTestDevice().storage;
@@ -38,7 +32,7 @@ test('an entry that is removed and added again stays in storage', async () => {
 });
 
 test('a failed write is reported and rejects the flush', async () => {
-  failWrites();
+  failWrites(storage);
   writeQueue.addBatch({ month: [1] });
 
   const expectedError = expect.objectContaining({ kind: 'storageWrite' });
@@ -47,7 +41,7 @@ test('a failed write is reported and rejects the flush', async () => {
 });
 
 test('a failed batch is written before the next one', async () => {
-  failWrites();
+  failWrites(storage);
   writeQueue.addBatch({ month: [1], index: [1] });
   await expect(writeQueue.flushBatches()).rejects.toThrow();
 
@@ -68,7 +62,7 @@ test('null removes an entry from storage', async () => {
 });
 
 test('batches that wait behind a failed write are merged into one', async () => {
-  failWrites();
+  failWrites(storage);
   [1, 2, 3].forEach(value => writeQueue.addBatch({ month: [value] }));
   await expect(writeQueue.flushBatches()).rejects.toThrow();
 
